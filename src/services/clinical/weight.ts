@@ -1,0 +1,29 @@
+import { divide, multiply, roundHalfUp } from '@/utils/ratio';
+
+export const WEIGHT_UNITS = ['kg', 'g', 'lb'] as const;
+export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+
+/** The factor that nursing courses teach. */
+export const POUNDS_PER_KG = 2.2;
+const KG_PER_LEGAL_POUND = 0.45359237;
+const PER_KG: Record<WeightUnit, number> = { kg: 1, g: 1000, lb: POUNDS_PER_KG };
+
+/** A patient's true weight, and the unit that the wristband gives it in. */
+export interface TrueWeight {
+  weightKg: number;
+  weightUnit: WeightUnit;
+}
+
+export function wristbandWeight({ weightKg, weightUnit }: TrueWeight): number {
+  return roundHalfUp(multiply(weightKg, PER_KG[weightUnit]), 4);
+}
+
+/** Pounds may be converted by 2.2 or by the legal factor, to one or two decimals. */
+export function isRightWeight(typedKg: number, patient: TrueWeight): boolean {
+  if (typedKg === patient.weightKg) return true;
+  if (patient.weightUnit !== 'lb') return false;
+  const pounds = wristbandWeight(patient);
+  return [divide(pounds, POUNDS_PER_KG), multiply(pounds, KG_PER_LEGAL_POUND)].some(
+    (kg) => typedKg === roundHalfUp(kg, 1) || typedKg === roundHalfUp(kg, 2),
+  );
+}
