@@ -1,0 +1,67 @@
+import { I18n } from 'i18n-js';
+
+import type { Language } from '@/utils/bilingual';
+
+import type { MessageKey, Messages, Plural } from './catalogue';
+import { oncePerLocale, type Locale } from './locale';
+import { groupedNumber } from './numberFormat';
+
+/** A number is written in the locale's format. */
+export type MessageParams = Record<string, string | number>;
+
+type Placeholder<Message> = Message extends Plural
+  ? 'count' | Placeholder<Message['other']>
+  : Message extends `${string}%{${infer Name}}${infer Rest}`
+    ? Name | Placeholder<Rest>
+    : never;
+
+type ParamsOf<Message> = Message extends unknown
+  ? [Placeholder<Message>] extends [never]
+    ? [params?: MessageParams]
+    : [params: Record<Placeholder<Message>, string | number> & MessageParams]
+  : never;
+
+type AnyCatalogue = Record<Language, Messages>;
+type AnyTranslator = (key: string, params?: MessageParams) => string;
+
+/** For example `Translator<typeof commonMessages>`. */
+export type Translator<C extends AnyCatalogue> = <Key extends MessageKey<C>>(
+  key: Key,
+  ...params: ParamsOf<C['en'][Key]>
+) => string;
+
+const PLACEHOLDER = /%\{(\w+)\}/g;
+
+function createTranslator(catalogue: AnyCatalogue, locale: Locale): AnyTranslator {
+  const { language, decimalMark } = locale;
+  const i18n = new I18n(
+    { [language]: catalogue[language] },
+    { locale: language, defaultSeparator: '\0' },
+  );
+  // One pass, so that a placeholder inside text that a user typed stays text.
+  i18n.interpolate = (_i18n, message, { params }) =>
+    message.replace(PLACEHOLDER, (placeholder, name: string) => {
+      const value = (params as MessageParams | undefined)?.[name] ?? placeholder;
+      return typeof value === 'number' ? groupedNumber(value, decimalMark) : value;
+    });
+
+  const fixedTexts = new Map<string, string>();
+  return (key, params) => {
+    if (params) return i18n.t(key, { count: params.count as number | undefined, params });
+    const text = fixedTexts.get(key) ?? i18n.t(key);
+    fixedTexts.set(key, text);
+    return text;
+  };
+}
+
+const translators = new WeakMap<AnyCatalogue, (locale: Locale) => AnyTranslator>();
+
+/** The same catalogue and an equal locale always give the same function. */
+export function translator<C extends AnyCatalogue>(catalogue: C, locale: Locale): Translator<C> {
+  let forLocale = translators.get(catalogue);
+  if (!forLocale) {
+    forLocale = oncePerLocale((wanted) => createTranslator(catalogue, wanted));
+    translators.set(catalogue, forLocale);
+  }
+  return forLocale(locale) as Translator<C>;
+}
