@@ -48,7 +48,7 @@ function createTranslator(catalogue: AnyCatalogue, locale: Locale): AnyTranslato
   const fixedTexts = new Map<string, string>();
   return (key, params) => {
     if (params) return i18n.t(key, { count: params.count as number | undefined, params });
-    const text = fixedTexts.get(key) ?? i18n.t(key);
+    const text = fixedTexts.get(key) ?? i18n.t<string>(key);
     fixedTexts.set(key, text);
     return text;
   };
