@@ -37,3 +37,16 @@ export function readNumber(typed: string): NumberReading {
   if (withComma !== null) return { kind: 'number', value: withComma, decimalMark: ',' };
   return { kind: 'invalid' };
 }
+
+/**
+ * For text typed on this device, where `1.605` with the region's own mark is a decimal. `1.500`
+ * stays ambiguous: a trailing zero belongs to a thousand more often than to a dose.
+ */
+export function readNumberInRegion(typed: string, decimalMark: DecimalMark): NumberReading {
+  const reading = readNumber(typed);
+  const text = typed.trim();
+  if (reading.kind === 'ambiguous' && text.includes(decimalMark) && !text.endsWith('0')) {
+    return { kind: 'number', value: reading.valueWith[decimalMark], decimalMark };
+  }
+  return reading;
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, shadow, space, type Tone } from '../theme';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { TONE_ICONS } from '../ui/toneIcons';
+
+interface NoticeOptions {
+  tone?: Tone;
+  /** Such as Undo. */
+  action?: { label: string; onPress: () => void };
+}
+
+type Notice = MessageOptions & NoticeOptions;
+
+const READING_MS = 4000;
+const DECIDING_MS = 10_000;
+
+/** A short message that goes away by itself. An open sheet hides it: use the sheet's `error`. */
+export function showNotice(message: string, options: NoticeOptions = {}): void {
+  const notice: Notice = {
+    message,
+    ...options,
+    duration: options.action ? DECIDING_MS : READING_MS,
+    // Touches pass through a notice, but its button must not cover the header's.
+    position: options.action ? 'bottom' : 'top',
+  };
+  showMessage(notice);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideNotice(): void {
+  hideMessage();
+}
+
+/** Rendered once, after the screens. */
+export function NoticeHost(): ReactElement {
+  return <FlashMessage animated={false} MessageComponent={NoticeCard} />;
+}
+
+function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
+  const { message, tone = 'info', action } = notice;
+  const insets = useSafeAreaInsets();
+  const ToneIcon = TONE_ICONS[tone];
+  const act = (): void => {
+    hideNotice();
+    action?.onPress();
+  };
+
+  return (
+    <View style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+      <View style={[styles.card, tone === 'danger' && styles.danger, !action && styles.passive]}>
+        <View>
+          <ToneIcon size={20} color={colors.surface} />
+        </View>
+        <Text role="alert" tone="inverse">
+          {message}
+        </Text>
+        {action && <Button label={action.label} onPress={act} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', padding: space.sm, pointerEvents: 'box-none' },
+  card: {
+    minHeight: 48,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.ink,
+    borderRadius: radius.md,
+    boxShadow: shadow.raised,
+  },
+  danger: { backgroundColor: colors.alarmInk },
+  passive: { pointerEvents: 'none' },
+});

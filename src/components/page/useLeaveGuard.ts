@@ -1,0 +1,61 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useCallback, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+
+import { useTranslator } from '@/services/i18n/hooks';
+import { controlMessages } from '@/services/i18n/messages/controls';
+
+import { useConfirm } from '../overlay/ConfirmProvider';
+import { useInstructorNavigation } from './InstructorNavigation';
+
+interface LeaveGuard {
+  /** Asks, if the form is changed. For a way out inside the screen, such as choosing another row. */
+  confirmLeave: () => Promise<boolean>;
+  /** Call it between a save and the navigation that follows. */
+  allowLeaving: () => void;
+}
+
+function useAskBeforeUnload(enabled: boolean): void {
+  useEffect(() => {
+    if (!enabled || Platform.OS !== 'web') return undefined;
+    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [enabled]);
+}
+
+/** Asks before a changed form is left by Back, "Back to pump", a gesture or closing the tab. */
+export function useLeaveGuard(changed: boolean, { survivesReload = false } = {}): LeaveGuard {
+  const t = useTranslator(controlMessages);
+  const confirm = useConfirm();
+  const navigation = useNavigation();
+  const { askBeforeLeaving } = useInstructorNavigation();
+  const allowed = useRef(false);
+
+  const confirmLeave = useCallback(async () => {
+    if (!changed || allowed.current) return true;
+    return confirm({
+      title: t('discardTitle'),
+      message: t('discardMessage'),
+      confirmLabel: t('discard'),
+      cancelLabel: t('keepEditing'),
+      destructive: true,
+    });
+  }, [changed, confirm, t]);
+
+  const allowLeaving = useCallback(() => {
+    allowed.current = true;
+  }, []);
+
+  useEffect(() => {
+    allowed.current = false;
+  }, [changed]);
+  useEffect(() => askBeforeLeaving(confirmLeave), [askBeforeLeaving, confirmLeave]);
+  useAskBeforeUnload(changed && !survivesReload);
+  usePreventRemove(changed, async ({ data }) => {
+    if (await confirmLeave()) navigation.dispatch(data.action);
+  });
+
+  return { confirmLeave, allowLeaving };
+}
