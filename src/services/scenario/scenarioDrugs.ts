@@ -5,10 +5,8 @@ import type { Unfinished } from '@/utils/unfinished';
 
 import type { Scenario, ScenarioModule } from './scenarioShape';
 
-type DrugUser = { drugId: string | null } | null | undefined;
-
-function drugIdsOf(users: DrugUser[]): string[] {
-  return users.flatMap((user) => user?.drugId ?? []);
+interface DrugUser {
+  drugId: string | null;
 }
 
 /** The entries whose containers bear this name, at any strength. */
@@ -16,17 +14,22 @@ export function entriesLabelled(drugs: readonly Drug[], name: Bilingual): Drug[]
   return drugs.filter((drug) => isSameDrug(labelOf(drug).name, name));
 }
 
-export function drugIdsOnModule(module: Unfinished<ScenarioModule>): string[] {
+export function drugUsersOn(module: Unfinished<ScenarioModule>): DrugUser[] {
   const { hanging, programmed, secondary } = module;
-  return drugIdsOf([hanging, programmed, secondary?.hanging, secondary?.programmed]);
+  const users = [hanging, programmed, secondary?.hanging, secondary?.programmed];
+  return users.flatMap((user) => user ?? []);
 }
 
-/** The entries that a container, a program or a check refers to. */
-export function drugIdsInUse({ initialState, steps, checks }: Unfinished<Scenario>): Set<string> {
-  return new Set([
-    ...initialState.modules.flatMap(drugIdsOnModule),
-    ...drugIdsOf(initialState.spares),
-    ...drugIdsOf(steps.map((step) => step.container)),
-    ...drugIdsOf(checks.filter((check) => check.kind === 'set')),
-  ]);
+/** The containers, programs and checks: all that refers to an entry by its id. */
+export function drugUsersIn({ initialState, steps, checks }: Unfinished<Scenario>): DrugUser[] {
+  return [
+    ...initialState.modules.flatMap(drugUsersOn),
+    ...initialState.spares,
+    ...steps.flatMap((step) => step.container ?? []),
+    ...checks.filter((check) => check.kind === 'set'),
+  ];
+}
+
+export function drugIdsInUse(scenario: Unfinished<Scenario>): Set<string | null> {
+  return new Set(drugUsersIn(scenario).map((user) => user.drugId));
 }

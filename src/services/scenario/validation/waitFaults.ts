@@ -13,7 +13,7 @@ import {
 import type { Basis } from '@/services/pump/program';
 
 import type { AwaitedTrigger } from '../checkSchema';
-import { drugIdsOnModule, entriesLabelled } from '../scenarioDrugs';
+import { drugUsersOn, entriesLabelled } from '../scenarioDrugs';
 import type { Scenario, ScenarioModule, ScenarioStep } from '../scenarioShape';
 import type { Reason } from './fault';
 import { moduleAt } from './references';
@@ -28,7 +28,7 @@ function entriesFor(scenario: Scenario, module: ScenarioModule, before: Scenario
     ...initialState.spares.filter((spare) => fits(spare, module.type, 'primary')),
     ...before.filter((step) => step.moduleSlot === module.slot).map((step) => step.container),
   ];
-  const ids = [...drugIdsOnModule(module), ...atHand.map((container) => container?.drugId)];
+  const ids = [...drugUsersOn(module), ...atHand].map((user) => user?.drugId);
   const labels = drugs.filter((drug) => ids.includes(drug.id)).map(labelOf);
   return [...new Set(labels.flatMap((label) => entriesLabelled(drugs, label.name)))];
 }

@@ -1,0 +1,41 @@
+import { defineMessages } from '../catalogue';
+
+/** The fields of an order and of a container, in the editor and in the Instructor Panel. */
+export const scenarioFieldMessages = defineMessages({
+  en: {
+    drug: 'Drug',
+    wordsOnly: 'None: an instruction in words',
+    unit: 'Unit',
+    overTime: '%{unit} over a time',
+    over: 'Over',
+    givenAs: 'Given as',
+    channels: 'Channels',
+    instruction: 'Instruction',
+    figuresHidden: 'Keep the figures off the order card',
+    figuresHiddenHint: 'The learner works them out from a protocol.',
+    container: 'Container',
+    bag: 'Bag',
+    volumeLeft: 'Volume left',
+    fromLabel: 'As labelled',
+    allowsBolus: 'allows a bolus',
+    intermittent: 'Intermittent',
+  },
+  es: {
+    drug: 'Fármaco',
+    wordsOnly: 'Ninguno: solo una indicación',
+    unit: 'Unidad',
+    overTime: '%{unit} en un tiempo',
+    over: 'A pasar en',
+    givenAs: 'Se administra como',
+    channels: 'Canales',
+    instruction: 'Indicación',
+    figuresHidden: 'No mostrar las cifras en la hoja de órdenes',
+    figuresHiddenHint: 'El alumno las calcula con un protocolo.',
+    container: 'Envase',
+    bag: 'Bolsa',
+    volumeLeft: 'Volumen restante',
+    fromLabel: 'Según etiqueta',
+    allowsBolus: 'permite bolos',
+    intermittent: 'Intermitente',
+  },
+});
