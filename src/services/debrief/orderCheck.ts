@@ -1,0 +1,66 @@
+import { roundDose, roundRate } from '@/services/clinical/dose';
+import { MS_PER_MINUTE } from '@/services/pump/clock';
+import { orderedRate } from '@/services/pump/orders';
+import { multiply } from '@/utils/ratio';
+
+import { metIf, notReached, type Judgement, type UnmatchedOrder } from './checkResult';
+import type { Course } from './courses';
+import { isDelivering, unnamedFluid } from './flow';
+import { isOrderedStop } from './gaps';
+import type { Run } from './run';
+import type { ChannelState } from './stretches';
+
+/** When Next brings the end, an order younger than this has not had its chance. */
+const LEAST_TIME_TO_ANSWER_MS = MS_PER_MINUTE;
+
+/** A primary that waits behind a bolus or a secondary is judged by what it is set to. */
+function isSetAsOrdered({ prescription }: Course, { reading, weightKg }: ChannelState): boolean {
+  const program = reading.programs.primary;
+  if (!program || reading.mismatches.length > 0) return false;
+  const label = reading.labels.primary ?? unnamedFluid(prescription);
+  // With no mismatch the typed weight is right, though it may be another rounding of pounds.
+  const rate = orderedRate(prescription, label, program.weightKg ?? weightKg);
+  return rate !== null && roundRate(rate) === program.rateMlH;
+}
+
+function unmatched(run: Run, course: Course): UnmatchedOrder | null {
+  const phase = course.phases.at(-1);
+  if (!phase || phase.channels.every((channel) => isOrderedStop(run, channel))) return null;
+  const running = phase.channels.filter(({ reading }) => isDelivering(reading));
+  const mismatches = running.flatMap(({ reading }) => reading.mismatches);
+  const [only, ...others] = running;
+  const isShared = others.length > 0 && phase.standing === 'right' && mismatches.length === 0;
+  if (isShared || (only && others.length === 0 && isSetAsOrdered(course, only))) return null;
+  const { prescription } = course;
+  const deliveredDose =
+    phase.standing === 'wrongDrug' ? null : roundDose(multiply(prescription.dose, phase.share));
+  return { prescription, deliveredDose, mismatches };
+}
+
+function wasStoppedByInstructor({ phases }: Course): boolean {
+  const phase = phases.at(-1);
+  const isHeldUp = ({ by, detached }: ChannelState): boolean => detached || by === 'instructor';
+  return phase?.standing === 'none' && phase.channels.some(isHeldUp);
+}
+
+/** The pump matches each continuous order that is in force at the end. */
+export function judgeSetAsOrdered(run: Run): Judgement {
+  const courses = run.courses.filter(
+    ({ inForceAtEnd, prescription: { kind, segment } }) =>
+      inForceAtEnd && kind === 'continuous' && segment === 'primary',
+  );
+  if (courses.length === 0) return notReached({ code: 'noOrder' });
+  const missed = courses.filter((course) => unmatched(run, course));
+  if (missed.length === 0) return metIf(true, { code: 'asOrdered' });
+  if (run.ending === 'stopped' || run.ending === 'open') return notReached({ code: 'endedEarly' });
+
+  const hadNoTime = ({ atMs, by }: Course): boolean =>
+    (run.ending === 'skipped' || by === 'instructor') &&
+    atMs > 0 &&
+    run.endMs - atMs < LEAST_TIME_TO_ANSWER_MS;
+  const orders = missed
+    .filter((course) => !hadNoTime(course) && !wasStoppedByInstructor(course))
+    .flatMap((course) => unmatched(run, course) ?? []);
+  if (orders.length === 0) return notReached({ code: 'instructorStepped' });
+  return metIf(false, { code: 'notAsOrdered', orders });
+}
