@@ -41,7 +41,14 @@ export type PumpDetail =
       code: 'programmed' | 'started' | 'secondaryStarted' | 'bolusStarted';
       program: Program;
     }
-  | { code: 'titrated'; segment: SegmentKind; from: Program; program: Program }
+  /** With no typed VTBI, what remained of the old one was kept. */
+  | {
+      code: 'titrated';
+      segment: SegmentKind;
+      from: Program;
+      program: Program;
+      typedVtbiMl: number | null;
+    }
   | { code: 'secondaryEnded' | 'bolusEnded'; countedMl: number; early: boolean }
   | { code: 'holdStarted'; minutes: number }
   | {

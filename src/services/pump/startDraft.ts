@@ -97,5 +97,11 @@ function titrate(
   infusion[kind] = segment;
   infusion.complete = false;
   if (typedVtbiMl !== null || module.type === 'syringe') followProgram(module, segment, false);
-  log(turn, module.slot, { code: 'titrated', segment: kind, from: old.program, program });
+  log(turn, module.slot, {
+    code: 'titrated',
+    segment: kind,
+    from: old.program,
+    program,
+    typedVtbiMl,
+  });
 }

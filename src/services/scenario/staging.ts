@@ -24,12 +24,15 @@ import { fromMl } from '@/services/pump/volume';
 
 import type { Scenario, ScenarioContainer, ScenarioModule, ScenarioProgram } from './scenarioShape';
 
-export function scenarioDrug(scenario: Scenario, drugId: string | null): Drug | null {
+export function scenarioDrug(
+  scenario: Pick<Scenario, 'drugs'>,
+  drugId: string | null,
+): Drug | null {
   return scenario.drugs.find((drug) => drug.id === drugId) ?? null;
 }
 
 export function stageContainer(
-  scenario: Scenario,
+  scenario: Pick<Scenario, 'drugs'>,
   { drugId, volumeMl, syringeSizeMl }: ScenarioContainer,
   infusedMl = 0,
 ): Container {
