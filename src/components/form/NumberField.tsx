@@ -16,15 +16,18 @@ function valueOf(reading: NumberReading): number | null {
 }
 
 /** Takes `7,5` and `7.5` alike, and asks when text such as `1,000` could be either. */
-export function NumberField(props: TypedNumberProps): ReactElement {
+export function NumberField({ onUnreadable, ...props }: TypedNumberProps): ReactElement {
   const t = useTranslator(controlMessages);
   const format = useFormat();
   const { decimalMark } = useLocale();
-  const typed = useTypedNumber(props, {
-    read: (text) => valueOf(readNumberInRegion(text, decimalMark)),
-    write: format.plainNumber,
-    unreadable: t('notANumber', { example: 7.5 }),
-  });
+  const typed = useTypedNumber(
+    { ...props, onUnreadable },
+    {
+      read: (text) => valueOf(readNumberInRegion(text, decimalMark)),
+      write: format.plainNumber,
+      unreadable: t('notANumber', { example: 7.5 }),
+    },
+  );
 
   const reading = readNumberInRegion(typed.value, decimalMark);
   if (reading.kind !== 'ambiguous') return <TextField inputMode="decimal" {...props} {...typed} />;

@@ -12,14 +12,17 @@ function secondsIn(text: string): number | null {
 }
 
 /** Whole seconds, typed as `90` or `1:30`. */
-export function TimeOffsetField(props: TypedNumberProps): ReactElement {
+export function TimeOffsetField({ onUnreadable, ...props }: TypedNumberProps): ReactElement {
   const t = useTranslator(controlMessages);
   const format = useFormat();
-  const typed = useTypedNumber(props, {
-    read: secondsIn,
-    write: format.clock,
-    unreadable: t('notATime'),
-  });
+  const typed = useTypedNumber(
+    { ...props, onUnreadable },
+    {
+      read: secondsIn,
+      write: format.clock,
+      unreadable: t('notATime'),
+    },
+  );
   return (
     <TextField
       keyboardType="numbers-and-punctuation"

@@ -3,9 +3,12 @@ import { useState } from 'react';
 import type { TextFieldProps } from './TextField';
 
 export interface TypedNumberProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
-  value: number | null;
+  /** A string is text that `onUnreadable` gave. */
+  value: number | string | null;
   /** Null for an empty field. NaN for text that cannot be read, which no number schema accepts. */
   onChange: (value: number | null) => void;
+  /** Called in place of `onChange(NaN)`, for a draft that keeps half-typed text. */
+  onUnreadable?: (text: string) => void;
 }
 
 interface Notation {
@@ -17,27 +20,36 @@ interface Notation {
 
 type TypedText = Pick<TextFieldProps, 'value' | 'onChange' | 'onBlur' | 'error'>;
 
+function textOf(value: TypedNumberProps['value'], notation: Notation): string {
+  if (typeof value === 'string') return value;
+  return value === null || Number.isNaN(value) ? '' : notation.write(value);
+}
+
 /** Keeps the text as it is typed (`0.`, `1:`) while the form holds the number that it stands for. */
 export function useTypedNumber(field: TypedNumberProps, notation: Notation): TypedText {
   const { value } = field;
   const [draft, setDraft] = useState<string | null>(null);
   const [typing, setTyping] = useState(false);
   const [lastValue, setLastValue] = useState(value);
-  const draftIsValue = draft !== null && Object.is(notation.read(draft), value);
+  const draftIsValue =
+    draft !== null && (draft === value || Object.is(notation.read(draft), value));
 
   if (!Object.is(value, lastValue)) {
     setLastValue(value);
     if (!draftIsValue) setDraft(null);
   }
 
-  const unreadable = draft !== null && Number.isNaN(notation.read(draft));
+  const shown = draft ?? textOf(value, notation);
+  const unreadable = Number.isNaN(notation.read(shown));
   return {
-    value: draft ?? (value === null || Number.isNaN(value) ? '' : notation.write(value)),
+    value: shown,
     error: unreadable && (!typing || field.error) ? notation.unreadable : field.error,
     onChange: (text) => {
       setDraft(text);
       setTyping(true);
-      field.onChange(notation.read(text));
+      const read = notation.read(text);
+      if (Number.isNaN(read) && field.onUnreadable) field.onUnreadable(text);
+      else field.onChange(read);
     },
     onBlur: (event) => {
       setTyping(false);

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { READING_WIDTH, space } from '../theme';
 
-interface PageScrollProps {
+interface PageScrollProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollEnabled'> {
   children: ReactNode;
   maxWidth?: number;
   ref?: Ref<ScrollView>;
@@ -13,11 +13,12 @@ interface PageScrollProps {
 export function PageScroll({
   children,
   maxWidth = READING_WIDTH,
-  ref,
+  ...scrolling
 }: PageScrollProps): ReactElement {
   return (
     <ScrollView
-      ref={ref}
+      {...scrolling}
+      scrollEventThrottle={16}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}

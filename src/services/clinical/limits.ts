@@ -7,6 +7,8 @@ export type LimitName = (typeof LIMIT_NAMES)[number];
 /** Null means no limit. */
 export type Limits = Record<LimitName, number | null>;
 
+export const NO_LIMITS: Limits = { hardMin: null, softMin: null, softMax: null, hardMax: null };
+
 export interface LimitCrossed {
   side: 'above' | 'below';
   limit: number;

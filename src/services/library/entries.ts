@@ -1,10 +1,8 @@
 import type { BolusRule, CareArea, Drug } from '@/services/clinical/drugSchema';
 import { isSameConcentration, isSameDrug } from '@/services/clinical/label';
-import type { Limits } from '@/services/clinical/limits';
+import { NO_LIMITS } from '@/services/clinical/limits';
 import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
 import { NO_TEXT } from '@/utils/bilingual';
-
-const NO_LIMITS: Limits = { hardMin: null, softMin: null, softMax: null, hardMax: null };
 
 /** A form's starting point. It cannot be saved until it has a name and a strength. */
 export function blankDrug(id: string, careAreaId: string): Drug {
@@ -39,6 +37,8 @@ export function blankCareArea(id: string): CareArea {
 
 /** Whether the pump's list would hold two rows that a learner cannot tell apart. */
 export function hasTwinDrug(drug: Drug, library: readonly Drug[]): boolean {
+  const lacksAmount = drug.concentrationUnit !== null && drug.concentrationAmount === null;
+  if (lacksAmount) return false;
   return library.some(
     (other) =>
       other.id !== drug.id &&

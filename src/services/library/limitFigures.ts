@@ -7,7 +7,7 @@ import {
   volumeFromDose,
   type Strength,
 } from '@/services/clinical/dose';
-import type { BolusRule, Drug } from '@/services/clinical/drugSchema';
+import type { BolusRule, CareArea, Drug } from '@/services/clinical/drugSchema';
 import { RATE_RANGE_ML_H } from '@/services/clinical/ranges';
 import {
   amountUnitOf,
@@ -32,6 +32,12 @@ export interface Concentration {
   perMl: number;
   unit: AmountUnit;
   exact: boolean;
+}
+
+/** An adult, a child or a newborn, whichever the care area is for. */
+export function sampleWeightKg(area: CareArea | undefined): number {
+  if (!area || area.maxWeightKg > 100) return 70;
+  return area.maxWeightKg >= 20 ? 20 : Math.min(3, area.maxWeightKg);
 }
 
 export function isPositive(value: number | null): value is number {

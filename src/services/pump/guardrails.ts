@@ -1,6 +1,11 @@
 import { doseFromVolume, volumeFromDose } from '@/services/clinical/dose';
 import type { BolusRule, CareArea, Drug } from '@/services/clinical/drugSchema';
-import { limitCrossed, type LimitCrossed, type Limits } from '@/services/clinical/limits';
+import {
+  limitCrossed,
+  NO_LIMITS,
+  type LimitCrossed,
+  type Limits,
+} from '@/services/clinical/limits';
 import {
   inRange,
   RATE_RANGE_ML_H,
@@ -28,7 +33,6 @@ export interface Verdict {
   softLimit?: LimitBreach;
 }
 
-const NO_LIMITS: Limits = { hardMin: null, softMin: null, softMax: null, hardMax: null };
 const MOST_FIGURES = 12;
 
 export function weightRange(careArea: CareArea): Range {
