@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useGlide } from './motion';
+import { pumpColors } from './pumpColors';
+
+/** A clear door on a hinge at its left, over the bay that holds the set or the syringe. */
+export function Door({ open, children }: { open: boolean; children: ReactNode }): ReactElement {
+  const glide = useGlide(220);
+  const transform = [{ perspective: 900 }, { rotateY: open ? '-76deg' : '0deg' }];
+  return (
+    <View style={styles.bay}>
+      {children}
+      <Animated.View style={[styles.leaf, open && styles.edgeOn, glide, { transform }]}>
+        <View style={styles.latch} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bay: {
+    flex: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+    backgroundColor: pumpColors.bay,
+  },
+  leaf: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    transformOrigin: 'left',
+    borderRadius: 9,
+    borderWidth: 1,
+    borderColor: pumpColors.edge,
+    backgroundColor: 'rgba(255, 255, 255, 0.26)',
+  },
+  edgeOn: { borderColor: pumpColors.control, backgroundColor: 'rgba(255, 255, 255, 0.9)' },
+  latch: {
+    width: '9%',
+    minWidth: 5,
+    height: '40%',
+    borderTopLeftRadius: 8,
+    borderBottomLeftRadius: 8,
+    backgroundColor: pumpColors.brand,
+  },
+});

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { pumpColors } from '../pumpColors';
+import { PumpText } from '../PumpText';
+import { Touchable, type TouchableProps } from './Touchable';
+
+const { ink, surface } = pumpColors;
+
+const INKS = {
+  digit: ink,
+  plain: ink,
+  enter: surface,
+  start: surface,
+  silence: ink,
+  soft: pumpColors.displayText,
+  lit: pumpColors.display,
+};
+
+export type KeyLook = keyof typeof INKS;
+
+interface KeyProps extends Omit<TouchableProps, 'heldStyle'> {
+  label?: string;
+  labelSize?: number;
+  look?: KeyLook;
+}
+
+/** A moulded key that sinks under the finger. */
+export function Key({
+  label,
+  labelSize = 13,
+  look = 'plain',
+  style,
+  children,
+  ...touchable
+}: KeyProps): ReactElement {
+  return (
+    <Touchable {...touchable} style={[styles.cap, looks[look], style]} heldStyle={styles.sunk}>
+      {children}
+      {label !== undefined && (
+        <PumpText
+          centered
+          size={labelSize}
+          weight={look === 'digit' || look === 'soft' ? 'medium' : 'semiBold'}
+          color={INKS[look]}
+        >
+          {label}
+        </PumpText>
+      )}
+    </Touchable>
+  );
+}
+
+/** A soft key that has no job on this page. */
+export function BlankKey({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return <View style={[styles.cap, looks.soft, style]} />;
+}
+
+const looks = StyleSheet.create({
+  digit: { backgroundColor: surface, borderColor: pumpColors.edge },
+  plain: { backgroundColor: pumpColors.pressed, borderColor: pumpColors.edge },
+  enter: { backgroundColor: pumpColors.brand, borderColor: pumpColors.brandPressed },
+  start: { backgroundColor: pumpColors.running, borderColor: pumpColors.runningInk },
+  silence: { backgroundColor: pumpColors.caution, borderColor: '#c99a06' },
+  soft: { backgroundColor: pumpColors.displayRule, borderColor: pumpColors.display },
+  lit: { backgroundColor: pumpColors.displayActive, borderColor: pumpColors.brand },
+});
+
+const styles = StyleSheet.create({
+  cap: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: 10,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+  },
+  sunk: { opacity: 0.72, transform: [{ translateY: 2 }] },
+});
