@@ -1,0 +1,10 @@
+const withBasePath = require('../app.config');
+
+module.exports = withBasePath({
+  config: {
+    name: 'InfuDojo (stand-ins)',
+    slug: 'infudojo-stand-ins',
+    platforms: ['web'],
+    web: { output: 'single' },
+  },
+});

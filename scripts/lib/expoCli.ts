@@ -1,0 +1,13 @@
+import { execFileSync } from 'node:child_process';
+
+import { fromRoot } from './paths';
+
+/** Runs Expo's command line in a project's folder, with no network, and returns what it printed. */
+export function runExpo(project: string, args: string[], env: Record<string, string> = {}): string {
+  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: fromRoot(project),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    encoding: 'utf8',
+  });
+}

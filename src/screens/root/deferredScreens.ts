@@ -1,0 +1,5 @@
+/**
+ * The screens that the pump's first load does not wait for. They are one chunk on purpose: Metro
+ * moves whatever two chunks share into a script that loads with the first page.
+ */
+export {};
