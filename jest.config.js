@@ -1,0 +1,61 @@
+const TESTS = '<rootDir>/src/__tests__';
+
+/** Packages that publish only ES modules, which Jest must compile before it can load them. */
+const ES_MODULES = ['d3-', 'internmap'];
+const NATIVE_SOURCES = ['@?react-native', '@?expo', 'standard-navigation', '@shopify', 'lucide'];
+/** These have CommonJS builds too, but give React Native their ES modules. */
+const NATIVE_ES_MODULES = ['immer', 'i18n-js', 'make-plural', 'bignumber'];
+
+const compileOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+
+const common = {
+  roots: ['<rootDir>/src'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  setupFilesAfterEnv: [`${TESTS}/support/seed.ts`],
+};
+
+const inNode = {
+  ...common,
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transformIgnorePatterns: compileOnly(ES_MODULES),
+};
+
+const onPlatform = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`${TESTS}/**/*.test.tsx`],
+  setupFilesAfterEnv: [...common.setupFilesAfterEnv, `${TESTS}/support/setUpScreens.ts`],
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
+    ],
+  },
+  transformIgnorePatterns: compileOnly([...ES_MODULES, ...NATIVE_SOURCES, ...NATIVE_ES_MODULES]),
+});
+
+module.exports = {
+  // No test measures time. This only ends one that hangs, and leaves room for a busy machine.
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...inNode,
+      displayName: 'unit',
+      testMatch: [`${TESTS}/**/*.test.ts`],
+      testPathIgnorePatterns: ['/__tests__/e2e/'],
+    },
+    onPlatform('ios'),
+    onPlatform('android'),
+    {
+      ...inNode,
+      displayName: 'e2e',
+      testMatch: [`${TESTS}/e2e/**/*.test.ts`],
+      setupFilesAfterEnv: [...common.setupFilesAfterEnv, `${TESTS}/e2e/support/setUp.ts`],
+    },
+  ],
+};
