@@ -15,15 +15,17 @@ import type { Slot } from './slots';
 import { log, type Turn } from './turn';
 
 /** What is still wrong. */
-export type Cause =
-  | 'lineBlocked'
-  | 'bagEmpty'
-  | 'syringeEmpty'
-  | 'air'
-  | 'doorOpen'
-  | 'detached'
-  | 'needsVtbi'
-  | 'needsMains';
+export const CAUSES = [
+  'lineBlocked',
+  'bagEmpty',
+  'syringeEmpty',
+  'air',
+  'doorOpen',
+  'detached',
+  'needsVtbi',
+  'needsMains',
+] as const;
+export type Cause = (typeof CAUSES)[number];
 
 export function causeOf(pump: PumpState, { slot, kind }: Alarm): Cause | null {
   if (slot === null) return 'needsMains';

@@ -13,26 +13,29 @@ import type { Program } from './program';
 import type { ChannelReading } from './reading';
 import type { Hook, ModuleType, SegmentKind, Slot } from './slots';
 
-type PlainCode =
-  | 'paused'
-  | 'channelOff'
-  | 'restarted'
-  | 'doorOpened'
-  | 'doorClosed'
-  | 'clampClosed'
-  | 'clampOpened'
-  | 'secondaryClampClosed'
-  | 'secondaryClampOpened'
-  | 'secondaryLowered'
-  | 'secondaryRaised'
-  | 'mainsConnected'
-  | 'mainsDisconnected'
-  | 'airCleared'
-  | 'lineChecked'
-  | 'detachAcknowledged'
-  | 'moduleReleased'
-  | 'moduleDetached'
-  | 'orderQuestioned';
+/** The events that carry no figures. */
+export const PLAIN_CODES = [
+  'paused',
+  'channelOff',
+  'restarted',
+  'doorOpened',
+  'doorClosed',
+  'clampClosed',
+  'clampOpened',
+  'secondaryClampClosed',
+  'secondaryClampOpened',
+  'secondaryLowered',
+  'secondaryRaised',
+  'mainsConnected',
+  'mainsDisconnected',
+  'airCleared',
+  'lineChecked',
+  'detachAcknowledged',
+  'moduleReleased',
+  'moduleDetached',
+  'orderQuestioned',
+] as const;
+type PlainCode = (typeof PLAIN_CODES)[number];
 
 /** A code and the figures that go with it. It is worded only when it is shown. */
 export type PumpDetail =

@@ -1,0 +1,14 @@
+import { createRuntime } from '@/services/runtime/runtime';
+
+import { createStandInDevice } from '../../../dev/standIns/device';
+import { createMemoryRepository } from '../../../dev/standIns/repository';
+
+/** The app's runtime on stand-ins. Launch it again on the same device and repository to reload. */
+export async function launch({
+  repository = createMemoryRepository(),
+  device = createStandInDevice(),
+} = {}) {
+  const runtime = createRuntime({ ...device, openRepository: async () => repository });
+  await runtime.loaded;
+  return { runtime, repository, device };
+}

@@ -1,0 +1,56 @@
+import type { DeviceServices } from '@/services/ports';
+import { soundingPriority, type Priority } from '@/services/pump/alarmPolicy';
+import type { LearnerCommand } from '@/services/pump/commands';
+import type { Command } from '@/services/session/session';
+import type { Outcome } from '@/services/session/sessionState';
+
+/** Whether a command is given on the unit, which beeps, or by hand at the bedside. */
+const BEEPS: Partial<Record<Command['type'], boolean>> = {
+  key: true,
+  softKey: true,
+  selectChannel: true,
+  chooseSyringeSize: true,
+  chooseDrug: true,
+  chooseCareArea: true,
+  releaseModule: true,
+  questionOrder: true,
+  toggleDoor: false,
+  toggleClamp: false,
+  toggleSecondaryHeight: false,
+  toggleMains: false,
+  hangSpare: false,
+  inspectLine: false,
+  fixLine: false,
+  closeTask: false,
+  readOrders: false,
+} satisfies Record<LearnerCommand['type'], boolean>;
+
+export interface Sounds {
+  /** Keeps the alarm tone in step with the pump, and chimes for a new order or cue. */
+  follow(outcome: Outcome): void;
+  /** Answers a learner's command. The instructor's make no sound that could give them away. */
+  answer(command: Command, outcome: Outcome): void;
+}
+
+export function createSounds({ audio, haptics }: DeviceServices): Sounds {
+  let sounding: Priority | null = null;
+  return {
+    follow({ state, events }) {
+      if (events.some(({ detail }) => detail.code === 'orderGiven' || detail.code === 'cueShown')) {
+        audio.play('order');
+      }
+      const priority = soundingPriority(state.pump.alarms);
+      if (priority === sounding) return;
+      sounding = priority;
+      if (priority) audio.loop(priority);
+      else audio.stop();
+    },
+    answer(command, { refusal }) {
+      const beeps = BEEPS[command.type];
+      if (beeps === undefined) return;
+      const answer = refusal ? 'refusal' : 'key';
+      if (beeps || refusal) audio.play(answer);
+      haptics[answer]();
+    },
+  };
+}
