@@ -49,7 +49,7 @@ function listOf<Item extends z.ZodType>(item: Item): z.ZodArray<Item> {
   return z.array(item).max(MAX_LIST_LENGTH, 'tooMany');
 }
 
-const containerSchema = z.object({
+export const containerSchema = z.object({
   /** The scenario's entry whose label it bears. Null for an unnamed fluid. */
   drugId: idSchema.nullable(),
   /** What is left in it. Null for the label's volume, less the volume already infused. */

@@ -63,7 +63,8 @@ export const scenarioFaultMessages = defineMessages({
       'La velocidad sería de %{rate} mL/h. Aquí este módulo infunde a %{min}–%{max} mL/h.',
     rateTooFine: 'La bomba no admite tanta precisión. La velocidad más cercana es %{nearest} mL/h.',
     infusedNotBelowVtbi: 'Debe ser menor que el VAI.',
-    secondaryNeedsPrimary: 'La secundaria solo puede estar en marcha si también lo está la primaria.',
+    secondaryNeedsPrimary:
+      'La secundaria solo puede estar en marcha si también lo está la primaria.',
     orderNeedsPatient: 'Una dosis por peso necesita un paciente con su peso.',
     unitsDoNotConvert: 'Este fármaco no puede medirse en esa unidad.',
     bolusNeedsAmount: 'Un bolo es una cantidad en un tiempo. Elija una unidad así.',
@@ -77,7 +78,8 @@ export const scenarioFaultMessages = defineMessages({
     neverAttached: 'No puede ocurrir: el módulo %{slot} no se conecta antes.',
     noModuleAttached: 'No puede ocurrir: no se conecta antes ningún módulo.',
     noBolus: 'No puede ocurrir: ningún fármaco de ese canal permite bolos.',
-    noSoftLimit: 'No puede ocurrir: ningún fármaco de ese canal tiene un límite relativo alcanzable.',
+    noSoftLimit:
+      'No puede ocurrir: ningún fármaco de ese canal tiene un límite relativo alcanzable.',
     minAboveMax: 'No puede ser menor que el mínimo.',
     windowReversed: 'Debe ser anterior al plazo.',
   },

@@ -3,14 +3,12 @@ import type { Container } from '@/services/pump/line';
 import type { ModuleType, SyringeSize } from '@/services/pump/slots';
 import type { Unfinished } from '@/utils/unfinished';
 
-import { scenarioShape, type ScenarioContainer } from '../scenarioShape';
+import { containerSchema, type ScenarioContainer } from '../scenarioShape';
 import { scenarioDrug, stageContainer } from '../staging';
 import { volumeFaults } from '../validation/containerFaults';
 import { fieldFaults, type Fault } from '../validation/fault';
 
 export type ContainerDraft = Unfinished<ScenarioContainer>;
-
-const containerSchema = scenarioShape.shape.initialState.shape.spares.element;
 
 export function usualSyringeSize(type: ModuleType): SyringeSize | null {
   return type === 'syringe' ? 50 : null;
