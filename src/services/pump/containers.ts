@@ -64,11 +64,10 @@ export function followProgram(module: Module, segment: Segment, isNewProgram: bo
   const hook = hookOf(segment.kind);
   const hanging = module.line[hook];
   if (hanging && !hanging.followsProgram) return;
-  const reserve = hook === 'primary' ? fromMl(OVERFILL_ML) / 2 : 0;
   const willDo =
     module.type === 'syringe'
       ? hanging?.syringeSizeMl === module.syringeSizeMl
-      : hanging !== null && hanging.remaining >= segment.remaining + reserve;
+      : hanging !== null && hanging.remaining > segment.remaining;
   if (isNewProgram || !willDo) putOnHook(module, hook, containerFor(segment, module.syringeSizeMl));
 }
 

@@ -36,7 +36,8 @@ export function startDraft(turn: Turn, draft: Draft): Refusal | undefined {
   if (!program) return NOT_AVAILABLE;
 
   const obstacle = obstacleOn(pump, module);
-  if (obstacle) return refuseRestart(turn, module, obstacle);
+  if (obstacle && infusion) return refuseRestart(turn, module, obstacle);
+  if (obstacle) return { code: 'stillWrong', cause: obstacle };
   if (draft.vtbiMl === null && !titrated?.remaining) {
     goTo(draft, 'vtbi');
     return { code: 'stillWrong', cause: 'needsVtbi' };
