@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 
-import { useServices } from '@/services/runtime/servicesContext';
+import { useServices } from '@/services/runtime/hooks';
 
 export default function PumpRoute(): ReactElement {
   return <Text testID="training-label">InfuDojo {useServices().appVersion}</Text>;

@@ -18,6 +18,7 @@ import {
   selectDrugs,
   selectEvents,
   selectSessions,
+  storedByKey,
 } from '@/services/records/selection';
 import type { SessionHeader } from '@/services/records/sessionSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
@@ -49,10 +50,6 @@ function changed<Row extends { id: string }>(
   return [...new Map([...kept, ...saved].map((row) => [row.id, row])).values()];
 }
 
-function byKey(values: object = {}): StoredRecord[] {
-  return Object.entries(values).map(([id, value]) => ({ id, json: JSON.stringify(value) }));
-}
-
 function changedEvents(events: EventLogEntry[], changes: Changes): EventLogEntry[] {
   const kept = events.filter(({ sessionId }) => !isAmong(changes.deleteSessions, sessionId));
   const firstWins = [...kept, ...(changes.events ?? [])].reverse();
@@ -69,8 +66,8 @@ function withChanges(tables: Tables, changes: Changes): Tables {
     scenarios: changed(tables.scenarios, changes.deleteScenarios, changes.scenarios),
     sessions: changed(tables.sessions, changes.deleteSessions, changes.sessions),
     events: changedEvents(tables.events, changes),
-    settings: changed(tables.settings, [], byKey(changes.settings)),
-    documents: changed(tables.documents, changes.deleteDocuments, byKey(changes.documents)),
+    settings: changed(tables.settings, [], storedByKey(changes.settings)),
+    documents: changed(tables.documents, changes.deleteDocuments, storedByKey(changes.documents)),
     checkpoint,
   };
 }

@@ -1,5 +1,7 @@
 /** What the app needs of a device. An entry file hands in the real services or stand-ins. */
 
+import type { OpenRepository } from './records/repository';
+
 export type Unsubscribe = () => void;
 
 export type AlarmTone = 'high' | 'medium' | 'low';
@@ -131,4 +133,6 @@ export interface DeviceServices {
   appVersion: string;
 }
 
-export type Services = DeviceServices;
+export interface Services extends DeviceServices {
+  openRepository: OpenRepository;
+}

@@ -3,3 +3,4 @@
  * moves whatever two chunks share into a script that loads with the first page.
  */
 export {};
+export { checkpointSchema } from '@/services/records/checkpointSchema';

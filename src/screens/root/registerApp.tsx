@@ -3,17 +3,24 @@ import { ExpoRoot } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
 import type { Services } from '@/services/ports';
-import { ServicesContext } from '@/services/runtime/servicesContext';
+import { createRuntime } from '@/services/runtime/runtime';
+import { RuntimeProvider } from '@/services/runtime/RuntimeProvider';
+
+import { loadDeferredScreens } from './deferred';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
 /** Starts the app on the services that an entry file has built. */
 export function registerApp(services: Services, routes: Routes): void {
+  const runtime = createRuntime(
+    services,
+    async () => (await loadDeferredScreens()).checkpointSchema,
+  );
   function App(): ReactElement {
     return (
-      <ServicesContext value={services}>
+      <RuntimeProvider runtime={runtime}>
         <ExpoRoot context={routes} />
-      </ServicesContext>
+      </RuntimeProvider>
     );
   }
   registerRootComponent(App);

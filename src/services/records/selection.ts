@@ -23,6 +23,12 @@ export function asStored(record: { id: string }): StoredRecord {
   return { id: record.id, json: JSON.stringify(record) };
 }
 
+export function storedByKey(values: object = {}): StoredRecord[] {
+  return Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .map(([id, value]) => ({ id, json: JSON.stringify(value) }));
+}
+
 export function pageOf<Item>(items: Item[], { offset = 0, limit = Infinity }: Page): Item[] {
   return items.slice(offset, offset + limit);
 }

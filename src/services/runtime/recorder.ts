@@ -80,7 +80,7 @@ export function createRecorder(storage: Storage, clock: ClockPort): Recorder {
     },
     makeOffer(checkpoint) {
       // Keys pressed before the database opened must not replace what is about to be offered.
-      if (writer.unwritten().checkpoint !== undefined) writer.setCheckpoint(checkpoint);
+      if (hasCheckpoint) writer.setCheckpoint(checkpoint);
       hasCheckpoint = true;
       offer.setState({ checkpoint });
     },

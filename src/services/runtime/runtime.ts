@@ -1,4 +1,8 @@
+import type { z } from 'zod';
+
 import type { Services } from '@/services/ports';
+import type { Checkpoint } from '@/services/records/checkpoint';
+import { parseRecord } from '@/services/records/parseRecords';
 
 import { defaultCareAreaOf, followCareAreas } from './careAreaFollower';
 import { createDocuments, type Documents } from './documents';
@@ -20,13 +24,19 @@ export interface Runtime {
   recorder: Recorder;
   session: LiveSession;
   pumpDrugs: PumpDrugs;
-  /** Resolves when `storage.status` says `loaded`. */
+  /** Resolves once the settings are known and any resume offer is made. */
   loaded: Promise<void>;
   stop(): void;
 }
 
-/** The pump works at once. What is stored joins it when the database has opened. */
-export function createRuntime(services: Services): Runtime {
+/**
+ * The pump works at once. What is stored joins it when the database has opened. The checkpoint's
+ * schema holds the scenario's, so it is loaded only when there is something to resume.
+ */
+export function createRuntime(
+  services: Services,
+  loadCheckpointSchema: () => Promise<z.ZodType<Checkpoint>>,
+): Runtime {
   const { audio, clock, screen, storageConditions } = services;
   const started = startUp(services, () => storage.status.setState({ problem: 'openElsewhere' }));
   const loaded = started.then(takeLoaded);
@@ -41,14 +51,22 @@ export function createRuntime(services: Services): Runtime {
     defaultCareAreaOf(library, settings.store),
   );
 
-  function takeLoaded({ problem, careAreas, checkpoint, settings: stored }: Loaded): void {
+  async function takeLoaded({
+    problem,
+    careAreas,
+    checkpoint,
+    settings: stored,
+  }: Loaded): Promise<void> {
     library.careAreas.setState(careAreas);
     settings.store.setState(stored);
-    if (checkpoint) recorder.makeOffer(checkpoint);
     storage.status.setState({ loaded: true, problem });
     void storageConditions
       .requestPersistence()
       .then((persistence) => storage.status.setState({ persistence }));
+    // Code that fails to load must not hold up the lock, which waits for this.
+    const schema = checkpoint && (await loadCheckpointSchema().catch(() => null));
+    const resumable = schema && parseRecord(checkpoint, schema).value;
+    if (resumable) recorder.makeOffer(resumable);
   }
 
   const pumpDrugs = createPumpDrugs(session.store, library, settings.store, storage);

@@ -1,8 +1,7 @@
 import { builtInCareAreas, builtInDrugs } from '@/services/clinical/builtInLibrary';
 import { careAreaSchema, type CareArea } from '@/services/clinical/drugSchema';
 import type { Services } from '@/services/ports';
-import type { Checkpoint } from '@/services/records/checkpoint';
-import { parseRecord, parseRecords, type Listing } from '@/services/records/parseRecords';
+import { parseRecords, type Listing } from '@/services/records/parseRecords';
 import type { Changes, Repository, StoredRecord } from '@/services/records/repository';
 import { parseSettings, type Settings } from '@/services/records/settingsSchema';
 
@@ -17,7 +16,7 @@ export interface Loaded {
   problem: StorageProblem | null;
   settings: Partial<Settings>;
   careAreas: Listing<CareArea>;
-  checkpoint: Checkpoint | null;
+  checkpoint: StoredRecord | null;
 }
 
 /** What the first launch stores. */
@@ -29,20 +28,13 @@ export function seedChanges(): Changes {
   };
 }
 
-async function parseCheckpoint(record: StoredRecord | null): Promise<Checkpoint | null> {
-  if (!record) return null;
-  // It brings in the scenario schema, which a pump with nothing to resume never needs.
-  const { checkpointSchema } = await import('@/services/records/checkpointSchema');
-  return parseRecord(record, checkpointSchema).value;
-}
-
 async function load(repository: Repository, problem: StorageProblem | null): Promise<Loaded> {
   return {
     repository,
     problem,
     settings: parseSettings(await repository.listSettings()),
     careAreas: parseRecords(await repository.listCareAreas(), careAreaSchema),
-    checkpoint: await parseCheckpoint(await repository.getCheckpoint()),
+    checkpoint: await repository.getCheckpoint(),
   };
 }
 

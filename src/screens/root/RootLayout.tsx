@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ConfirmProvider } from '@/components/overlay/ConfirmProvider';
+import { NoticeHost } from '@/components/overlay/notices';
+import { StartupMessages } from '@/screens/startup/StartupMessages';
+
+import { useAppFonts } from './useAppFonts';
+
+/** Expo Router's root provides the safe area. */
+export function RootLayout(): ReactElement | null {
+  if (!useAppFonts()) return null;
+  return (
+    <GestureHandlerRootView>
+      <ConfirmProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ConfirmProvider>
+      <NoticeHost />
+      <StartupMessages />
+    </GestureHandlerRootView>
+  );
+}
