@@ -10,14 +10,15 @@ const CORE = [
 ];
 const coreBefore = (folder) => CORE.slice(0, CORE.indexOf(folder));
 
-const PURE = [...CORE, service('transfer'), service('lock')];
+const PURE = [...CORE, ...['lock', 'records', 'transfer'].map(service)];
 const PORTS = service('ports.ts');
 const WORDING = [service('i18n'), service('reports')];
 
 const MAY_IMPORT = {
   ...Object.fromEntries(CORE.map((folder) => [folder, coreBefore(folder)])),
-  [service('transfer')]: coreBefore(service('debrief')),
   [service('lock')]: ['src/utils'],
+  [service('records')]: [...CORE, service('lock')],
+  [service('transfer')]: [...coreBefore(service('debrief')), service('records')],
   [service('i18n')]: PURE,
   [service('reports')]: [...PURE, service('i18n')],
   [PORTS]: PURE,

@@ -57,6 +57,8 @@ export function touchDevice({ size, ...options }: DeviceOptions = {}): BrowserCo
 export async function openTab(options?: DeviceOptions): Promise<Page> {
   browser ??= chromium.launch(launchOptions());
   const context = await (await browser).newContext(touchDevice(options));
+  // Scripts run under tsx, whose compiled functions call this helper when they are sent to a page.
+  await context.addInitScript('globalThis.__name = (target) => target');
   const activity: Activity = { requests: [], errors: [] };
   context.on('request', (request) => activity.requests.push(request.url()));
   context.on('weberror', (event) =>
