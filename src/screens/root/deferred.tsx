@@ -1,6 +1,7 @@
 import { type ComponentType, createElement, type ReactNode, useEffect, useState } from 'react';
 
 type DeferredScreens = typeof import('./deferredScreens');
+type ScreenName = Extract<keyof DeferredScreens, Capitalize<string>>;
 
 let loadedScreens: DeferredScreens | undefined;
 
@@ -22,7 +23,7 @@ function useDeferredScreens(): DeferredScreens | undefined {
 }
 
 /** Stands for a screen of deferredScreens.ts, with its props, and loads it when first shown. */
-export function deferred<Name extends keyof DeferredScreens>(name: Name): DeferredScreens[Name] {
+export function deferred<Name extends ScreenName>(name: Name): DeferredScreens[Name] {
   function Deferred(props: object): ReactNode {
     const screens = useDeferredScreens();
     return screens ? createElement(screens[name] as ComponentType, props) : null;

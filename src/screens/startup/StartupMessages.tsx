@@ -10,6 +10,8 @@ import { commonMessages } from '@/services/i18n/messages/common';
 import { startupMessages } from '@/services/i18n/messages/startup';
 import { useRuntime, useSettings, useStorageStatus } from '@/services/runtime/hooks';
 
+import { BlockingMessage } from './MessageCard';
+
 function Disclaimer(): ReactElement {
   const common = useTranslator(commonMessages);
   const t = useTranslator(startupMessages);
