@@ -1,0 +1,114 @@
+import { foldText } from '@/utils/bilingual';
+
+import { readUnit, type Unit } from '../entries/readUnit';
+import { cellText, type Cell } from '../sheets/sheet';
+import type { Column, Field, Layout, TakenColumns, UnclearColumn } from './fields';
+import { headerMeaning, namesLimit } from './headerMeaning';
+import { readHeader, type Concept } from './headerWords';
+import { matchLimits } from './matchLimits';
+
+const OTHER_DOSES: Concept[] = ['bolus', 'loading', 'foreign'];
+
+function textsBelow(index: number, sample: Cell[][]): string[] {
+  return sample.map((cells) => cellText(cells[index])).filter(Boolean);
+}
+
+function isUnitColumn(header: string | undefined, texts: string[]): boolean {
+  return (
+    headerMeaning(header ?? '').kind === 'unit' && !texts.some((text) => /^[\d.,]+$/.test(text))
+  );
+}
+
+/** "Soft max units" heads figures in some sheets, and the unit of the last column in others. */
+function withUnitInBrackets(header: string, texts: string[]): string {
+  const headsFigures = headerMeaning(header).kind === 'unit' && !isUnitColumn(header, texts);
+  return headsFigures && namesLimit(header)
+    ? header.replace(/\b(units?|unidades)\b(\/\S+)?/i, '($&)')
+    : header;
+}
+
+function servesColumn(unitHeader: string, header: string): boolean {
+  const { concepts } = readHeader(header);
+  return [...readHeader(unitHeader).concepts].every(
+    (word) => word === 'unit' || concepts.has(word),
+  );
+}
+
+function toColumns(headers: string[], sample: Cell[][]): Column[] {
+  return headers.map((written, index) => {
+    const header = withUnitInBrackets(written, textsBelow(index, sample));
+    const next = headers[index + 1] ?? '';
+    const hasUnits = isUnitColumn(next, textsBelow(index + 1, sample));
+    const unitBeside = hasUnits && namesLimit(header) && servesColumn(next, header);
+    return { index, header, headerUnit: readHeader(header).unit, unitBeside };
+  });
+}
+
+function namedFields(columns: Column[], sample: Cell[][]): TakenColumns {
+  const taken: TakenColumns = {};
+  const ranks: Partial<Record<Field, number>> = {};
+  for (const column of columns) {
+    const meaning = headerMeaning(column.header);
+    if (meaning.kind !== 'field' || meaning.rank >= (ranks[meaning.field] ?? Infinity)) continue;
+    // "Diluent" may name the fluid, such as D5W, and not give its volume.
+    const texts = meaning.field === 'diluent' ? textsBelow(column.index, sample) : [];
+    if (texts.length > 0 && texts.every((text) => /^[a-z]|^[\d.,\s]+%/i.test(text))) continue;
+    taken[meaning.field] = column;
+    ranks[meaning.field] = meaning.rank;
+  }
+  return taken;
+}
+
+/** What a column headed only "Unit" holds shows in its cells. It can even be the ward. */
+function fieldOfUnits(units: Unit[], left: Column | undefined, taken: TakenColumns): Field | null {
+  const leftWords = readHeader(left?.header ?? '').concepts;
+  const holds = (kind: Unit['kind']): boolean => units.some((unit) => unit.kind === kind);
+  if (left && left === taken.amount && !holds('dose')) return 'amountUnit';
+  if (left?.unitBeside || OTHER_DOSES.some((word) => leftWords.has(word))) return null;
+  if (holds('dose')) return 'doseUnit';
+  if (holds('time')) return leftWords.has('duration') ? 'durationUnit' : 'doseUnit';
+  if (units.length === 0) return !left || left === taken.name ? 'careArea' : null;
+  if (leftWords.has('dose')) return 'doseUnit';
+  if (left && left === taken.concentration) return 'concentrationUnit';
+  return units.every(({ name }) => name === 'mL' || name === 'L') ? 'diluentUnit' : 'amountUnit';
+}
+
+function withUnitColumns(named: TakenColumns, columns: Column[], sample: Cell[][]): TakenColumns {
+  const taken = { ...named };
+  for (const column of columns) {
+    const texts = textsBelow(column.index, sample);
+    if (!isUnitColumn(column.header, texts) || readHeader(column.header).concepts.size > 1)
+      continue;
+    const units = texts.map(readUnit).filter((unit) => unit !== null);
+    const field = fieldOfUnits(units, columns[column.index - 1], taken);
+    if (field && texts.length > 0) taken[field] ??= column;
+  }
+  return taken;
+}
+
+/** "Dose" beside a volume is the amount in the bag in some sheets, and a usual dose in others. */
+function possibleAmounts(columns: Column[], taken: TakenColumns): UnclearColumn[] {
+  if (taken.amount || taken.concentration || !taken.diluent) return [];
+  return columns
+    .filter(({ header }) =>
+      /^dose( total)?$/.test([...readHeader(header).concepts].sort().join(' ')),
+    )
+    .map((column) => ({ column, candidates: ['amount'] }));
+}
+
+/** Finds the column of each field, from a table's headers and some of its rows. */
+export function matchColumns(headers: string[], sample: Cell[][]): Layout {
+  const columns = toColumns(headers, sample);
+  const limits = matchLimits(columns);
+  const taken = withUnitColumns(namedFields(columns, sample), columns, sample);
+  return {
+    key: layoutKey(headers),
+    columns,
+    taken: { ...taken, ...limits.taken },
+    unclear: [...possibleAmounts(columns, taken), ...limits.unclear],
+  };
+}
+
+export function layoutKey(headers: string[]): string {
+  return foldText(headers.join('|')).replace(/\|+$/, '');
+}
