@@ -18,6 +18,8 @@ export type Standing = 'right' | 'high' | 'low' | 'wrongDrug' | 'none';
 
 /** How one order fared through one stretch. */
 export interface Phase {
+  /** Its place in its course. */
+  index: number;
   fromMs: number;
   toMs: number;
   standing: Standing;
@@ -65,7 +67,8 @@ function addPhase(course: Course, stretch: Stretch): void {
   const { fromMs, toMs } = stretch;
   const standing = standingOf(carriers, share);
   const givenBefore = course.given;
-  course.phases.push({ fromMs, toMs, standing, share, channels, carriers, givenBefore });
+  const index = course.phases.length;
+  course.phases.push({ index, fromMs, toMs, standing, share, channels, carriers, givenBefore });
   for (const carrier of carriers) course.given += partGiven(prescription, carrier, stretch);
 }
 

@@ -16,7 +16,7 @@ const LEAST_TIME_TO_ANSWER_MS = MS_PER_MINUTE;
 /** A primary that waits behind a bolus or a secondary is judged by what it is set to. */
 function isSetAsOrdered({ prescription }: Course, { reading, weightKg }: ChannelState): boolean {
   const program = reading.programs.primary;
-  if (!program || reading.mismatches.length > 0) return false;
+  if (!program || reading.mismatches.some(({ field }) => field !== 'syringeSize')) return false;
   const label = reading.labels.primary ?? unnamedFluid(prescription);
   // With no mismatch the typed weight is right, though it may be another rounding of pounds.
   const rate = orderedRate(prescription, label, program.weightKg ?? weightKg);

@@ -24,8 +24,9 @@ export interface ChannelState {
   /** The part of that order that it gives. Null with no order, or for another drug. */
   share: number | null;
   weightKg: number | null;
-  /** Who last changed what flows. */
+  /** Who last changed what flows, and when. */
   by: Actor;
+  sinceMs: number;
   /** The alarm that last stopped it. */
   alarm: AlarmKind | null;
   detached: boolean;
@@ -66,6 +67,7 @@ function unusedChannel(slot: Slot): ChannelState {
     share: null,
     weightKg: null,
     by: 'pump',
+    sinceMs: 0,
     alarm: null,
     detached: false,
   };
@@ -82,7 +84,8 @@ function changeOf(channel: ChannelState, event: SessionEvent): Partial<ChannelSt
   switch (detail.code) {
     case 'reading': {
       const isSameFlow = flowKey(detail.reading) === flowKey(channel.reading);
-      return { reading: detail.reading, readAtMs: pumpMs, by: isSameFlow ? channel.by : by };
+      const read = { reading: detail.reading, readAtMs: pumpMs };
+      return isSameFlow ? read : { ...read, by, sinceMs: pumpMs };
     }
     case 'orderGiven': {
       const { prescription } = detail.order;

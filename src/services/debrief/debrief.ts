@@ -1,0 +1,120 @@
+import { SLOTS, type Slot } from '@/services/pump/slots';
+import type { Volume } from '@/services/pump/volume';
+import type { Scenario } from '@/services/scenario/scenarioShape';
+import type { SessionEvent } from '@/services/session/eventLog';
+
+import { tally } from './actionChecks';
+import type { AlarmResponse } from './alarmResponses';
+import { channelFindings } from './channelFindings';
+import type { CheckResult } from './checkResult';
+import { judgeChecks, ratingsOf } from './checks';
+import { conductFindings } from './conductFindings';
+import { volumeDelivered } from './deliveryChecks';
+import { worstFirst, type Finding } from './finding';
+import { allGaps, gapFindings } from './gapFindings';
+import type { Gap } from './gaps';
+import { markedMoments, marksOn, type Mark } from './marks';
+import { orderFindings } from './orderFindings';
+import { readRun, type Ending, type Run } from './run';
+import { hasCode } from './standingEvents';
+import { lengthMs } from './stretches';
+import { pacesOf, type Pace } from './timeAxis';
+import { timelineOf, type Timeline } from './timeline';
+import { truthsOf, type Truths } from './truths';
+
+export interface ChannelDebrief extends Timeline {
+  slot: Slot;
+  /** All that really reached the patient. */
+  delivered: Volume;
+  truths: Truths[];
+  marks: Mark[];
+}
+
+export interface KeyFigures {
+  /** The longest that any order was met with the wrong dose or drug. Null with no orders. */
+  wrongDoseMs: number | null;
+  longestGapMs: number;
+  overrides: number;
+  hardLimitBlocks: number;
+}
+
+export interface Debrief {
+  scenario: Scenario | null;
+  ending: Ending;
+  pumpMs: number;
+  realMs: number;
+  /** How often Previous was used. What it undid is left out of everything here. */
+  rewinds: number;
+  /** Worst first. */
+  findings: Finding[];
+  figures: KeyFigures;
+  /** Those that ran or had an order. */
+  channels: ChannelDebrief[];
+  paces: Pace[];
+  alarms: AlarmResponse[];
+  checks: CheckResult[];
+  moments: SessionEvent[];
+}
+
+function findingsOf(run: Run, checks: readonly CheckResult[], gaps: readonly Gap[]): Finding[] {
+  const aboutOrders = orderFindings(run, checks);
+  return [
+    ...aboutOrders,
+    ...channelFindings(run, aboutOrders),
+    ...gapFindings(run, gaps),
+    ...conductFindings(run, checks),
+  ].sort(worstFirst);
+}
+
+function wrongDoseMsOn(slot: Slot, findings: readonly Finding[]): number {
+  return findings
+    .filter(({ severity, slots }) => severity === 'error' && slots.includes(slot))
+    .map(({ detail }) => detail)
+    .filter((detail) => detail.code === 'dose' || detail.code === 'wrongDrug')
+    .reduce((sum, { ms }) => sum + ms, 0);
+}
+
+function figuresOf(run: Run, findings: readonly Finding[], gaps: readonly Gap[]): KeyFigures {
+  const wrongDoseMs = Math.max(...SLOTS.map((slot) => wrongDoseMsOn(slot, findings)));
+  return {
+    wrongDoseMs: run.courses.length > 0 ? wrongDoseMs : null,
+    longestGapMs: gaps.reduce((longest, gap) => Math.max(longest, lengthMs(gap)), 0),
+    overrides: tally(run, 'override').times,
+    hardLimitBlocks: tally(run, 'hardLimitBlock').times,
+  };
+}
+
+function wasUsed({ stretches }: Run, slot: Slot): boolean {
+  return stretches.some(
+    ({ channels }) => channels[slot].reading.run !== null || channels[slot].orders.primary,
+  );
+}
+
+/** What the patient really got, and how the learner did, from a session's events alone. */
+export function debriefOf(log: readonly SessionEvent[]): Debrief {
+  const run = readRun(log);
+  const checks = judgeChecks(run, ratingsOf(log));
+  const gaps = allGaps(run);
+  const findings = findingsOf(run, checks, gaps);
+  const moments = markedMoments(log, run.endMs);
+  return {
+    scenario: run.scenario,
+    ending: run.ending,
+    pumpMs: run.endMs,
+    realMs: run.events.at(-1)?.realMs ?? 0,
+    rewinds: log.filter(hasCode('rewound')).length,
+    findings,
+    figures: figuresOf(run, findings, gaps),
+    channels: SLOTS.filter((slot) => wasUsed(run, slot)).map((slot) => ({
+      slot,
+      delivered: volumeDelivered(run, slot),
+      truths: truthsOf(run, slot),
+      marks: marksOn(slot, run.events, moments),
+      ...timelineOf(run, slot, gaps),
+    })),
+    paces: pacesOf(run.events, run.endMs),
+    alarms: run.alarms,
+    checks,
+    moments,
+  };
+}

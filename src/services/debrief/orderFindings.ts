@@ -1,0 +1,90 @@
+import { roundDose } from '@/services/clinical/dose';
+
+import type { CheckResult } from './checkResult';
+import { isGivenInFull, type Course, type Phase } from './courses';
+import { doseFindings, phasesAtOldRate } from './doseFindings';
+import type { Finding, FindingDetail, Severity } from './finding';
+import { HIGHEST_SHARE, roundShare } from './flow';
+import { isOrderedStop } from './gaps';
+import type { Run } from './run';
+import { totalMs } from './stretches';
+
+function about(course: Course, severity: Severity, detail: FindingDetail): Finding {
+  return { severity, atMs: course.atMs, slots: course.prescription.slots, detail };
+}
+
+function amountFinding(course: Course, severity: Severity): Finding {
+  const { prescription } = course;
+  const value = roundDose(roundShare(prescription.dose * course.given));
+  const given = { value, unit: prescription.unit };
+  return about(course, severity, { code: 'amount', prescription, given });
+}
+
+/** A timed order that got more than its amount, or that was given up short of it. */
+function isWrongAmount({ prescription, given, phases, inForceAtEnd }: Course): boolean {
+  if (prescription.kind !== 'timed' || given === 0) return false;
+  const isStillSet = phases
+    .at(-1)
+    ?.channels.some(
+      ({ reading }) => reading.programs[prescription.segment] && reading.segment !== 'kvo',
+    );
+  const isOver = inForceAtEnd && !isStillSet && phases.at(-1)?.standing === 'none';
+  return roundShare(given) > HIGHEST_SHARE || (isOver && !isGivenInFull(given));
+}
+
+/** How an order was carried out, where nothing went wrong with it. */
+function praise(run: Run, course: Course, firstRight: Phase): Finding {
+  const { prescription, atMs, phases } = course;
+  if (isGivenInFull(course.given)) return amountFinding(course, 'good');
+  const held = phases.filter(
+    ({ fromMs, channels }) =>
+      fromMs < firstRight.fromMs &&
+      channels.every((channel) => channel.reading.run === 'held' && isOrderedStop(run, channel)),
+  );
+  const afterMs = (held[0] ?? firstRight).fromMs - atMs;
+  if (held.length > 0) {
+    return about(course, 'good', {
+      code: 'heldAsOrdered',
+      prescription,
+      afterMs,
+      ms: totalMs(held),
+    });
+  }
+  const wasNeeded = atMs > 0 && !phasesAtOldRate(course).includes(firstRight);
+  if (wasNeeded) return about(course, 'good', { code: 'orderFollowed', prescription, afterMs });
+  return about(course, 'good', { code: 'ranAsOrdered', prescription });
+}
+
+/** A start that was right in dose but early, late or mislabelled earns no praise. */
+function failsSetCheck({ prescription }: Course, checks: readonly CheckResult[]): boolean {
+  return checks.some(
+    ({ check, verdict }) =>
+      check.kind === 'set' && verdict === 'notMet' && prescription.slots.includes(check.slot),
+  );
+}
+
+function courseFindings(run: Run, course: Course, checks: readonly CheckResult[]): Finding[] {
+  const { prescription, phases } = course;
+  const deviations = doseFindings(run, course, checks);
+  if (isWrongAmount(course)) {
+    // A bolus of the wrong size runs at the wrong rate too, which says nothing more.
+    return [
+      amountFinding(course, 'error'),
+      ...(prescription.segment === 'bolus' ? [] : deviations),
+    ];
+  }
+  const firstRight = phases.find(({ standing }) => standing === 'right');
+  if (deviations.length > 0) return deviations;
+  if (firstRight) {
+    const isLearners = firstRight.carriers.some(({ by }) => by === 'learner');
+    return isLearners && !failsSetCheck(course, checks) ? [praise(run, course, firstRight)] : [];
+  }
+  if (!course.inForceAtEnd) return [];
+  const severity = run.ending === 'completed' ? 'error' : 'note';
+  return [about(course, severity, { code: 'notStarted', prescription })];
+}
+
+/** What became of each order. */
+export function orderFindings(run: Run, checks: readonly CheckResult[]): Finding[] {
+  return run.courses.flatMap((course) => courseFindings(run, course, checks));
+}
