@@ -10,12 +10,13 @@ const CORE = [
 ];
 const coreBefore = (folder) => CORE.slice(0, CORE.indexOf(folder));
 
-const PURE = [...CORE, ...['lock', 'records', 'transfer'].map(service)];
+const PURE = [...CORE, ...['lock', 'library', 'records', 'transfer'].map(service)];
 const PORTS = service('ports.ts');
 const WORDING = [service('i18n'), service('reports')];
 
 const MAY_IMPORT = {
   ...Object.fromEntries(CORE.map((folder) => [folder, coreBefore(folder)])),
+  [service('library')]: coreBefore(service('pump')),
   [service('lock')]: ['src/utils'],
   [service('records')]: [...CORE, service('lock')],
   [service('transfer')]: [...coreBefore(service('debrief')), service('records')],

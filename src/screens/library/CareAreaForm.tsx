@@ -12,48 +12,57 @@ import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
 import { hasTwinCareArea } from '@/services/library/entries';
+import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
 
 import { FormName, FormNumber } from './formFields';
-import { FormPane, type PaneCallbacks } from './FormPane';
+import { FormPane, type EntryFormProps } from './FormPane';
+import { useDefaultCareAreaId } from './useDefaultCareAreaId';
+import { useEntryActions } from './useEntryActions';
 
 const formSchema = careAreaSchema.extend({ isDefault: z.boolean() });
 
-interface CareAreaFormProps extends PaneCallbacks {
-  initial: CareArea;
-  isNew: boolean;
-  isDefault: boolean;
-  careAreas: readonly CareArea[];
-  onSave: (area: CareArea, isDefault: boolean) => Promise<void>;
-}
+type FormValues = z.infer<typeof formSchema>;
 
 export function CareAreaForm({
   initial,
   isNew,
-  isDefault,
-  careAreas,
-  onSave,
+  onDone,
   ...pane
-}: CareAreaFormProps): ReactElement {
+}: EntryFormProps<CareArea>): ReactElement {
   const t = useTranslator(libraryFormMessages);
-  const library = useTranslator(libraryMessages);
+  const listText = useTranslator(libraryMessages);
   const format = useFormat();
+  const { library } = useRuntime();
+  const careAreas = useCareAreas();
+  const isDefault = useDefaultCareAreaId() === initial.id;
+  const { save, remove } = useEntryActions(onDone);
   const schema = formSchema.refine((area) => !hasTwinCareArea(area, careAreas), {
     path: ['name'],
     error: 'twinCareArea',
   });
-  const form = useForm<z.infer<typeof formSchema>>({
+  const form = useForm<FormValues>({
     defaultValues: { ...initial, isDefault },
     resolver: zodResolver(schema),
   });
   const { field } = useController({ control: form.control, name: 'isDefault' });
+
+  const saveArea = ({ isDefault: chosen, ...area }: FormValues): Promise<boolean> =>
+    save({ careAreas: [area], settings: chosen ? { defaultCareAreaId: area.id } : undefined });
+
+  const deleteArea = async (): Promise<void> => {
+    const count = await library.countDrugs({ careAreaId: initial.id });
+    const consequence = count > 0 ? listText('deleteAreaMessage', { count }) : undefined;
+    await remove(format.text(initial.name), consequence, { deleteCareAreas: [initial.id] });
+  };
 
   return (
     <FormPane
       {...pane}
       form={form}
       title={isNew ? t('newCareArea') : format.text(initial.name)}
-      description={initial.builtIn ? library('builtIn') : undefined}
-      onSave={({ isDefault: chosen, ...area }) => onSave(area, chosen)}
+      description={initial.builtIn ? listText('builtIn') : undefined}
+      onSave={saveArea}
+      onDelete={isNew || isDefault ? undefined : deleteArea}
       lead={
         <Card>
           <FormName name="name" label={t('name')} autoCapitalize="sentences" />

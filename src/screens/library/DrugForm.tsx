@@ -11,32 +11,45 @@ import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
 import { hasTwinDrug } from '@/services/library/entries';
 import { sampleWeightKg } from '@/services/library/limitFigures';
+import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
+import type { Library } from '@/services/runtime/library';
+import { textIn } from '@/utils/bilingual';
 
 import { BolusSection } from './BolusSection';
 import { DoseSection } from './DoseSection';
 import { FormName, FormSelect } from './formFields';
-import { FormPane, type PaneCallbacks } from './FormPane';
+import { FormPane, type EntryFormProps } from './FormPane';
 import { StrengthSection } from './StrengthSection';
+import { useEntryActions } from './useEntryActions';
 
-interface DrugFormProps extends PaneCallbacks {
-  initial: Drug;
-  isNew: boolean;
-  drugs: readonly Drug[];
-  careAreas: readonly CareArea[];
-  onSave: (drug: Drug) => Promise<void>;
+interface DrugFormProps extends EntryFormProps<Drug> {
+  onDuplicate: () => void;
+}
+
+async function isDistinct(drug: Drug, library: Library): Promise<boolean> {
+  const search = textIn(drug.name, 'en');
+  if (search === '') return true;
+  // If the storage is failing, the save that follows says so.
+  const namesakes = await library
+    .allDrugs({ careAreaId: drug.careAreaId, search })
+    .catch(() => null);
+  return !hasTwinDrug(drug, namesakes?.items ?? []);
 }
 
 export function DrugForm({
   initial,
   isNew,
-  drugs,
-  careAreas,
+  onDone,
+  onDuplicate,
   ...pane
 }: DrugFormProps): ReactElement {
   const t = useTranslator(libraryFormMessages);
-  const library = useTranslator(libraryMessages);
+  const listText = useTranslator(libraryMessages);
   const format = useFormat();
-  const schema = drugSchema.refine((drug) => !hasTwinDrug(drug, drugs), {
+  const { library } = useRuntime();
+  const careAreas = useCareAreas();
+  const { save, remove } = useEntryActions(onDone);
+  const schema = drugSchema.refine((drug) => isDistinct(drug, library), {
     path: ['name'],
     error: 'twinDrug',
   });
@@ -60,18 +73,24 @@ export function DrugForm({
     ),
   };
 
+  const deleteDrug = (): Promise<void> =>
+    remove(format.drug(initial), listText('deleteDrugMessage'), { deleteDrugs: [initial.id] });
+
   return (
     <FormPane
       {...pane}
       form={form}
       title={isNew ? t('newDrug') : format.drug(initial)}
-      description={initial.builtIn ? library('builtIn') : undefined}
+      description={initial.builtIn ? listText('builtIn') : undefined}
+      onSave={(saved) => save({ drugs: [saved] })}
+      onDuplicate={isNew ? undefined : onDuplicate}
+      onDelete={isNew ? undefined : deleteDrug}
       lead={
         <Card>
           <FormName name="name" label={t('name')} hint={t('nameHint')} />
           <FormSelect
             name="careAreaId"
-            label={library('careArea')}
+            label={listText('careArea')}
             options={careAreas.map(({ id, name }) => ({ value: id, label: format.text(name) }))}
           />
           <FormName name="labelName" label={t('labelName')} hint={t('labelNameHint')} optional />

@@ -14,19 +14,26 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
 
-export interface PaneCallbacks {
+export interface EntryFormProps<Entry> {
+  initial: Entry;
+  isNew: boolean;
   onChanged: (changed: boolean) => void;
   onCancel: () => void;
-  onDuplicate?: () => void;
-  onDelete?: () => void;
+  /** The entry has been saved or deleted. */
+  onDone: () => void;
 }
 
-interface FormPaneProps<Values extends FieldValues> extends PaneCallbacks {
+interface FormPaneProps<Values extends FieldValues> extends Pick<
+  EntryFormProps<Values>,
+  'onChanged' | 'onCancel'
+> {
   form: UseFormReturn<Values>;
   title: string;
   description?: string;
-  /** Is given valid values only, and rejects when the write fails. */
-  onSave: (values: Values) => Promise<void>;
+  /** Is given valid values only, and resolves to whether they were saved. */
+  onSave: (values: Values) => Promise<boolean>;
+  onDuplicate?: () => void;
+  onDelete?: () => void;
   /** The fields right under the title. */
   lead: ReactNode;
   children?: ReactNode;
@@ -71,7 +78,7 @@ export function FormPane<Values extends FieldValues>({
 
   const save = form.handleSubmit(async (values) => {
     setWriteFailed(false);
-    await onSave(values).catch(() => setWriteFailed(true));
+    setWriteFailed(!(await onSave(values)));
   });
 
   const actions = (

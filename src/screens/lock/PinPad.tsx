@@ -1,17 +1,22 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { lockMessages } from '@/services/i18n/messages/lock';
 import { PIN_LENGTH } from '@/services/lock/pinRules';
+import { useServices } from '@/services/runtime/hooks';
+
+export const PIN_SHEET_WIDTH = 360;
 
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 
 interface PinPadProps {
   instruction: string;
+  /** A countdown, which a screen reader is spared from hearing every second. */
+  detail?: string;
   /** Shown in place of the instruction until the next digit. */
   error?: string;
   disabled?: boolean;
@@ -21,6 +26,7 @@ interface PinPadProps {
 /** Keys of its own, so that no system keyboard echoes the PIN and no browser offers to keep it. */
 export function PinPad({
   instruction,
+  detail,
   error,
   disabled = false,
   onComplete,
@@ -44,6 +50,7 @@ export function PinPad({
       <Text aria-live="polite" tone={showsError ? 'danger' : 'quiet'} style={styles.message}>
         {showsError ? error : instruction}
       </Text>
+      {detail ? <Text variant="strong">{detail}</Text> : null}
       <View
         accessible
         role="img"
@@ -69,15 +76,17 @@ export function PinPad({
 }
 
 function useKeyboard(onKey: (key: string) => void): void {
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (!event.repeat) onKey(event.key);
-  });
-  useEffect(() => {
-    if (Platform.OS !== 'web') return undefined;
-    const listener = (event: KeyboardEvent): void => onKeyDown(event);
-    document.addEventListener('keydown', listener);
-    return () => document.removeEventListener('keydown', listener);
-  }, []);
+  const { hardwareKeys } = useServices();
+  const press = useEffectEvent(onKey);
+  useEffect(
+    () =>
+      hardwareKeys.subscribe((key) => {
+        const isPadKey = key === 'Backspace' || DIGITS.includes(key);
+        if (isPadKey) press(key);
+        return isPadKey;
+      }),
+    [hardwareKeys],
+  );
 }
 
 interface PinKeyProps {

@@ -4,3 +4,6 @@
  */
 export {};
 export { checkpointSchema } from '@/services/records/checkpointSchema';
+export { LibraryScreen } from '@/screens/library/LibraryScreen';
+export { SettingsScreen } from '@/screens/settings/SettingsScreen';
+export { PinPrompt } from '@/screens/lock/PinPrompt';

@@ -16,6 +16,12 @@ export interface PinRecord {
   pinClearedAt: number | null;
 }
 
+/** Picks the record out of the settings that hold it. */
+export function pinRecordOf(settings: PinRecord): PinRecord {
+  const { pinHash, wrongPins, lastWrongPinAt, pinForgottenAt, pinClearedAt } = settings;
+  return { pinHash, wrongPins, lastWrongPinAt, pinForgottenAt, pinClearedAt };
+}
+
 /** The record for a PIN that has just been set, removed (null) or typed right. */
 export function freshRecord(pinHash: string | null): PinRecord {
   return { pinHash, wrongPins: 0, lastWrongPinAt: null, pinForgottenAt: null, pinClearedAt: null };

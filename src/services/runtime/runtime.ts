@@ -1,5 +1,7 @@
 import type { z } from 'zod';
 
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Services } from '@/services/ports';
 import type { Checkpoint } from '@/services/records/checkpoint';
 import { parseRecord } from '@/services/records/parseRecords';
@@ -8,6 +10,7 @@ import { defaultCareAreaOf, followCareAreas } from './careAreaFollower';
 import { createDocuments, type Documents } from './documents';
 import { createLibrary, type Library } from './library';
 import { createLiveSession, type LiveSession } from './liveSession';
+import { createLock, type Lock } from './lockStore';
 import { createPumpDrugs, type PumpDrugs } from './pumpDrugs';
 import { createRecorder, type Recorder } from './recorder';
 import { createSettings, type SettingsStore } from './settings';
@@ -19,6 +22,7 @@ export interface Runtime {
   services: Services;
   storage: Storage;
   settings: SettingsStore;
+  lock: StoreApi<Lock>;
   documents: Documents;
   library: Library;
   recorder: Recorder;
@@ -80,6 +84,7 @@ export function createRuntime(
     services,
     storage,
     settings,
+    lock: createLock(services, settings, loaded),
     documents: createDocuments(storage),
     library,
     recorder,

@@ -22,6 +22,8 @@ export const commonMessages = defineMessages({
     saved: 'Saved',
     saveFailed: 'Could not save — try again',
     deleteFailed: 'Could not delete — try again',
+    screenFailed: 'This screen ran into a problem',
+    screenFailedHelp: 'The pump and what you have saved are not affected.',
     trainingOnly: 'Training only · Not for patient care',
     disclaimerTitle: 'For training only',
     disclaimer:
@@ -48,6 +50,8 @@ export const commonMessages = defineMessages({
     saved: 'Guardado',
     saveFailed: 'No se pudo guardar — inténtelo de nuevo',
     deleteFailed: 'No se pudo eliminar — inténtelo de nuevo',
+    screenFailed: 'Esta pantalla ha tenido un problema',
+    screenFailedHelp: 'No afecta a la bomba ni a lo que ha guardado.',
     trainingOnly: 'Solo para formación · No usar con pacientes',
     disclaimerTitle: 'Solo para formación',
     disclaimer:

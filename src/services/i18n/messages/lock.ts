@@ -18,8 +18,6 @@ export const lockMessages = defineMessages({
     pinCleared:
       '“Forgot PIN” cleared the PIN on %{date}. No data was deleted. Set a new PIN in Settings.',
     dismiss: 'Dismiss',
-    screenFailed: 'This screen ran into a problem',
-    screenFailedHelp: 'The pump and what you have saved are not affected.',
   },
   es: {
     title: 'PIN del instructor',
@@ -38,7 +36,5 @@ export const lockMessages = defineMessages({
     pinCleared:
       '«Olvidé el PIN» borró el PIN el %{date}. No se eliminó ningún dato. Ponga un PIN nuevo en Ajustes.',
     dismiss: 'Entendido',
-    screenFailed: 'Esta pantalla ha tenido un problema',
-    screenFailedHelp: 'No afecta a la bomba ni a lo que ha guardado.',
   },
 });

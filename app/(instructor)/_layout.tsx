@@ -1,0 +1,2 @@
+export { InstructorLayout as default } from '@/screens/lock/InstructorLayout';
+export { ScreenError as ErrorBoundary } from '@/screens/lock/ScreenError';

@@ -1,0 +1,39 @@
+import { router, Stack, useFocusEffect } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { hideNotice } from '@/components/overlay/notices';
+import { InstructorNavigationProvider } from '@/components/page/InstructorNavigation';
+import { useLock } from '@/services/runtime/useLock';
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+/** The pump is the first screen of the stack, or takes the place of a deep link. */
+export function showPump(): void {
+  // A notice may name a scenario.
+  hideNotice();
+  router.dismissTo('/');
+}
+
+function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else showPump();
+}
+
+function ReturnToPump(): null {
+  useFocusEffect(showPump);
+  return null;
+}
+
+/**
+ * The guard on every instructor route. While the lock is shut no screen under it is rendered,
+ * whether it is reached by a link, a reload or Back.
+ */
+export function InstructorLayout(): ReactElement {
+  const { phase, lock } = useLock((state) => state);
+  if (phase !== 'unlocked') return <ReturnToPump />;
+  return (
+    <InstructorNavigationProvider onBack={goBack} onBackToPump={lock}>
+      <Stack screenOptions={SCREEN_OPTIONS} />
+    </InstructorNavigationProvider>
+  );
+}

@@ -1,0 +1,97 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import {
+  afterForgotPin,
+  afterWrongPin,
+  freshRecord,
+  mayTry,
+  pinRecordOf,
+  recordAt,
+  type PinRecord,
+} from '@/services/lock/pinRules';
+import type { DeviceServices } from '@/services/ports';
+
+import type { SettingsStore } from './settings';
+
+export type PinVerdict = 'right' | 'wrong' | 'mustWait' | 'failed';
+
+export interface Lock {
+  /** Held in memory only, so the app always starts locked. */
+  phase: 'locked' | 'asking' | 'unlocked';
+  /** Unlocks, or asks for the PIN if one is set. */
+  request(): void;
+  lock(): void;
+  tryPin(pin: string): Promise<PinVerdict>;
+  /** Null removes the PIN. This and the next two resolve to whether the change was saved. */
+  setPin(pin: string | null): Promise<boolean>;
+  forgetPin(): Promise<boolean>;
+  dismissPinCleared(): Promise<boolean>;
+}
+
+export function createLock(
+  { secrets, clock }: Pick<DeviceServices, 'secrets' | 'clock'>,
+  settings: SettingsStore,
+  loaded: Promise<void>,
+): StoreApi<Lock> {
+  const save = async (change: Partial<PinRecord>): Promise<boolean> =>
+    (await settings.save(change)).saved;
+  const hashOf = (pin: string, salt: string): Promise<string> => secrets.sha256(`${salt}:${pin}`);
+
+  async function currentRecord(): Promise<PinRecord> {
+    // Until the settings are read, no PIN seems to be set.
+    await loaded;
+    const stored = pinRecordOf(settings.store.getState());
+    const current = recordAt(stored, clock.wallMs());
+    if (current !== stored) await save(current);
+    return current;
+  }
+
+  async function request(): Promise<void> {
+    const { pinHash } = await currentRecord();
+    if (store.getState().phase === 'unlocked') return;
+    store.setState({ phase: pinHash === null ? 'unlocked' : 'asking' });
+  }
+
+  async function judge(pin: string): Promise<PinVerdict> {
+    const record = await currentRecord();
+    if (!mayTry(record, clock.wallMs())) return 'mustWait';
+    if ((await hashOf(pin, (await secrets.readSalt()) ?? '')) !== record.pinHash) {
+      await save(afterWrongPin(record, clock.wallMs()));
+      return 'wrong';
+    }
+    if (record.wrongPins > 0 || record.pinForgottenAt !== null)
+      await save(freshRecord(record.pinHash));
+    if (store.getState().phase === 'asking') store.setState({ phase: 'unlocked' });
+    return 'right';
+  }
+
+  /** The salt and the hash cannot be saved together, so a salt in use is never replaced. */
+  async function salt(): Promise<string> {
+    const stored = await secrets.readSalt();
+    if (stored !== null) return stored;
+    const fresh = secrets.randomId();
+    await secrets.writeSalt(fresh);
+    return fresh;
+  }
+
+  async function setPin(pin: string | null): Promise<boolean> {
+    return save(freshRecord(pin === null ? null : await hashOf(pin, await salt())));
+  }
+
+  // Tries take turns, so that quick ones are all counted.
+  let lastTry: Promise<PinVerdict> = Promise.resolve('wrong');
+
+  const store: StoreApi<Lock> = createStore<Lock>((set) => ({
+    phase: 'locked',
+    request: () => void request(),
+    lock: () => set({ phase: 'locked' }),
+    tryPin(pin) {
+      lastTry = lastTry.then(() => judge(pin)).catch(() => 'failed');
+      return lastTry;
+    },
+    setPin: (pin) => setPin(pin).catch(() => false),
+    forgetPin: async () => save(afterForgotPin(await currentRecord(), clock.wallMs())),
+    dismissPinCleared: () => save({ pinClearedAt: null }),
+  }));
+  return store;
+}
