@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { NumberField } from '@/components/form/NumberField';
+import { Select } from '@/components/form/Select';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
@@ -7,9 +10,6 @@ import { scenarioFieldMessages } from '@/services/i18n/messages/scenarioFields';
 import type { ModuleType } from '@/services/pump/slots';
 import type { ContainerDraft } from '@/services/scenario/authoring/containerDraft';
 
-import { FieldRow } from '../form/FieldRow';
-import { NumberField } from '../form/NumberField';
-import { Select } from '../form/Select';
 import { DrugSelect } from './DrugSelect';
 import type { Part } from './part';
 import { useFields } from './useFields';

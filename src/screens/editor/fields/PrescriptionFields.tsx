@@ -1,5 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { FieldRow } from '@/components/form/FieldRow';
+import { NumberField } from '@/components/form/NumberField';
+import { Select } from '@/components/form/Select';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
@@ -13,9 +16,6 @@ import {
 } from '@/services/scenario/authoring/orderDraft';
 import { entriesLabelled } from '@/services/scenario/scenarioDrugs';
 
-import { FieldRow } from '../form/FieldRow';
-import { NumberField } from '../form/NumberField';
-import { Select } from '../form/Select';
 import type { Part } from './part';
 import { SlotChips } from './SlotChips';
 import { useFields } from './useFields';

@@ -1,6 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BilingualField } from '@/components/form/BilingualField';
+import { Checkbox } from '@/components/form/Checkbox';
+import { Select } from '@/components/form/Select';
+import { space } from '@/components/theme';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { labelOf } from '@/services/clinical/label';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
@@ -8,10 +12,6 @@ import { scenarioFieldMessages } from '@/services/i18n/messages/scenarioFields';
 import type { Slot } from '@/services/pump/slots';
 import { prescribe, type OrderDraft } from '@/services/scenario/authoring/orderDraft';
 
-import { BilingualField } from '../form/BilingualField';
-import { Checkbox } from '../form/Checkbox';
-import { Select } from '../form/Select';
-import { space } from '../theme';
 import { partOf, type Part } from './part';
 import { PrescriptionFields } from './PrescriptionFields';
 import { useFaultAt, useFields } from './useFields';

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
+import type { FieldProps } from '@/components/form/Field';
+import { Select } from '@/components/form/Select';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { scenarioFieldMessages } from '@/services/i18n/messages/scenarioFields';
 
-import type { FieldProps } from '../form/Field';
-import { Select } from '../form/Select';
 import type { BoundField } from './useFields';
 
 interface DrugSelectProps extends FieldProps, BoundField<string | null> {

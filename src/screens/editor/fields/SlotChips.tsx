@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Chip } from '@/components/form/Chip';
+import { Field, type FieldProps } from '@/components/form/Field';
+import { Row } from '@/components/ui/Row';
 import { SLOTS, type Slot } from '@/services/pump/slots';
 
-import { Chip } from '../form/Chip';
-import { Field, type FieldProps } from '../form/Field';
-import { Row } from '../ui/Row';
 import type { BoundField } from './useFields';
 
 interface SlotChipsProps extends FieldProps, BoundField<Slot[]> {

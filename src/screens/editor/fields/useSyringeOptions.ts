@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
+import type { Option } from '@/components/form/option';
 import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { SYRINGE_SIZES_ML, type SyringeSize } from '@/services/pump/slots';
 
-import type { Option } from '../form/option';
 
 export function useSyringeOptions(): Option<SyringeSize | null>[] {
   const term = useTranslator(clinicalMessages);
