@@ -73,6 +73,8 @@ export type SilentFault = (typeof SILENT_FAULTS)[number];
 export type LearnerCommand =
   | { type: 'key'; key: HardKey }
   | { type: 'softKey'; key: SoftKey }
+  /** Puts back the entry that stood before the instructor's fingers landed on the keypad. */
+  | { type: 'takeBackTyping'; entry: string | null; touched: boolean }
   | { type: 'selectChannel'; slot: Slot }
   | { type: 'chooseSyringeSize'; sizeMl: SyringeSize }
   /** Null is a Basic infusion. */

@@ -67,13 +67,16 @@ function chooseCareArea(turn: Turn, careArea: CareArea): Refusal | void {
 }
 
 export function applyLearnerCommand(turn: Turn, command: LearnerCommand): Refusal | void {
-  const { modules, bedside, power } = turn.pump;
+  const { modules, bedside, power, draft } = turn.pump;
   if ('slot' in command && !modules[command.slot].attached) return { code: 'noModule' };
   switch (command.type) {
     case 'key':
       return pressKey(turn, command.key);
     case 'softKey':
       return pressSoftKey(turn, command.key);
+    case 'takeBackTyping':
+      if (draft) Object.assign(draft, { entry: command.entry, touched: command.touched });
+      return;
     case 'selectChannel':
       return selectChannel(turn.pump, command.slot);
     case 'chooseSyringeSize':

@@ -14,6 +14,7 @@ const BEEPS: Partial<Record<Command['type'], boolean>> = {
   chooseCareArea: true,
   releaseModule: true,
   questionOrder: true,
+  takeBackTyping: false,
   toggleDoor: false,
   toggleClamp: false,
   toggleSecondaryHeight: false,

@@ -102,7 +102,7 @@ export const eventMessages = defineMessages({
     channelOff: 'Canal apagado',
     restarted: 'Infusión reanudada',
     restartRefused: 'Reanudación rechazada',
-    override: 'Límite relativo sobrepasado y confirmado',
+    override: 'Límite relativo anulado',
     hardLimitBlock: 'Bloqueo por límite absoluto',
     'mismatch.drug': 'Fármaco equivocado',
     'mismatch.concentration': 'Concentración equivocada',

@@ -53,7 +53,7 @@ function scriptedSpeedBefore({ steps }: Scenario, step: ScenarioStep): ClockSpee
   return speeds.filter((speed) => speed !== 'unchanged').at(-1) ?? 1;
 }
 
-/** What a step does to the pump: `Downstream occlusion on A (Kink) · Clock 10x`. */
+/** What a step does to the pump: `Downstream occlusion on A (Kink) · Clock 10x`. Empty for a cue alone. */
 export function stepInWords(scenario: Scenario, step: ScenarioStep, locale: Locale): string {
   const t = translator(runnerMessages, locale);
   const speedBefore = scriptedSpeedBefore(scenario, step);
@@ -61,7 +61,7 @@ export function stepInWords(scenario: Scenario, step: ScenarioStep, locale: Loca
     .filter((command) => command.type !== 'setSpeed' || command.speed !== speedBefore)
     .map((command) => commandInWords(command, locale));
   if (step.event === 'end') changes.push(t('does.end'));
-  return changes.join(' · ') || t('does.nothing');
+  return changes.join(' · ');
 }
 
 /** When the next step comes: its countdown, or what it waits for. */

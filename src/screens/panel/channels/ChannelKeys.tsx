@@ -1,0 +1,79 @@
+import Replace from 'lucide-react-native/icons/replace';
+import Spline from 'lucide-react-native/icons/spline';
+import Unlink from 'lucide-react-native/icons/unlink';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { space } from '@/components/theme';
+import { useTranslator } from '@/services/i18n/hooks';
+import { clinicalMessages } from '@/services/i18n/messages/clinical';
+import { panelMessages } from '@/services/i18n/messages/panel';
+import { INJECTABLE_ALARMS, type InjectableAlarm } from '@/services/pump/alarmPolicy';
+import { hasAlarm } from '@/services/pump/alarms';
+import type { Slot } from '@/services/pump/slots';
+import { usePump } from '@/services/runtime/hooks';
+
+import { toneOfAlarm } from '../ActiveAlarms';
+import type { LiveAction } from '../live/LiveActionSheet';
+import { PanelKey } from '../PanelKey';
+import { useCommand } from '../useCommand';
+
+const ALARM_KEY_WIDTH = 78;
+
+interface ChannelKeysProps {
+  slot: Slot;
+  onAction: (action: LiveAction) => void;
+}
+
+function AlarmKey({ slot, kind }: { slot: Slot; kind: InjectableAlarm }): ReactElement {
+  const t = useTranslator(panelMessages);
+  const alarm = useTranslator(clinicalMessages)(`alarm.${kind}`);
+  const send = useCommand();
+  const isActive = usePump((pump) => hasAlarm(pump, slot, kind));
+  const { fontScale } = useWindowDimensions();
+  return (
+    <PanelKey
+      label={alarm}
+      accessibilityLabel={t('inject', { alarm, slot })}
+      lit={isActive ? toneOfAlarm(kind) : undefined}
+      onPress={() => send({ type: 'injectAlarm', slot, kind, site: null })}
+      testID={`inject-${slot}-${kind}`}
+      style={{ flexBasis: ALARM_KEY_WIDTH * fontScale }}
+    />
+  );
+}
+
+export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement {
+  const t = useTranslator(panelMessages);
+  const send = useCommand();
+  const tools = [
+    { name: 'fault', icon: Spline, onPress: () => onAction({ kind: 'fault', slot }) },
+    { name: 'hang', icon: Replace, onPress: () => onAction({ kind: 'hang', slot }) },
+    { name: 'detach', icon: Unlink, onPress: () => send({ type: 'detach', slot }) },
+  ] as const;
+
+  return (
+    <>
+      <View style={styles.keys}>
+        {INJECTABLE_ALARMS.map((kind) => (
+          <AlarmKey key={kind} slot={slot} kind={kind} />
+        ))}
+      </View>
+      <View style={styles.keys}>
+        {tools.map(({ name, ...tool }) => (
+          <PanelKey
+            key={name}
+            {...tool}
+            label={t(name)}
+            accessibilityLabel={t('onChannel', { action: t(name), slot })}
+            testID={`${name}-${slot}`}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});
