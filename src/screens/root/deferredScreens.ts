@@ -7,3 +7,4 @@ export { checkpointSchema } from '@/services/records/checkpointSchema';
 export { LibraryScreen } from '@/screens/library/LibraryScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { PinPrompt } from '@/screens/lock/PinPrompt';
+export { InstructorPanel } from '@/screens/panel/InstructorPanel';

@@ -18,7 +18,7 @@ export function ChannelTitle({ slot }: { slot: Slot }): ReactElement {
   const state = usePump((pump) => moduleState(pump, slot));
   return (
     <View style={styles.title}>
-      <ChannelBadge slot={slot} />
+      <ChannelBadge slot={slot} size={28} selected={type !== null} />
       <View style={styles.texts}>
         <Text variant="label">{type ? term(`state.${state}`) : t('noModule')}</Text>
         {type && (

@@ -45,7 +45,12 @@ export function FaultSheet({ slot, onClose }: { slot: Slot; onClose: () => void 
     <Sheet title={t('faultTitle', { slot })} onClose={onClose}>
       <View style={styles.group}>
         <Text variant="label">{term('alarm.occlusionDown')}</Text>
-        <Switch label={t('silent')} hint={t('silentHint')} value={isSilent} onChange={setIsSilent} />
+        <Switch
+          label={t('silent')}
+          hint={t('silentHint')}
+          value={isSilent}
+          onChange={setIsSilent}
+        />
         {OCCLUSION_SITES.map((site) => choice(term(`fault.${site}`), downstream(site)))}
       </View>
       <View style={styles.group}>

@@ -8,7 +8,8 @@ import { HangSheet } from './HangSheet';
 import { OrderSheet } from './OrderSheet';
 
 /** What the instructor does live that takes more than one tap. */
-export type LiveAction = { kind: 'order' } | { kind: 'cue' } | { kind: 'fault' | 'hang'; slot: Slot };
+export type LiveAction =
+  { kind: 'order' } | { kind: 'cue' } | { kind: 'fault' | 'hang'; slot: Slot };
 
 interface LiveActionSheetProps {
   action: LiveAction;

@@ -16,7 +16,8 @@ const TYPING_PAUSE_MS = 2000;
 const FIELD_WIDTH = 88;
 
 function readLevel(text: string | null): number | null {
-  const isLevel = text !== null && /^\s*\d+\s*$/.test(text) && Number(text) <= BATTERY_RANGE_PCT.max;
+  const isLevel =
+    text !== null && /^\s*\d+\s*$/.test(text) && Number(text) <= BATTERY_RANGE_PCT.max;
   return isLevel ? Number(text) : null;
 }
 
