@@ -32,15 +32,19 @@ function transition(pump: PumpState, change: (turn: Turn) => Refusal | void): Pu
 }
 
 /** Makes a change, applies all that follows from it at once, and reads the channels it changed. */
-function settledTransition(pump: PumpState, change?: (turn: Turn) => Refusal | void): PumpOutcome {
+function settledTransition(
+  pump: PumpState,
+  change?: (turn: Turn) => Refusal | void,
+  lastRead = pump,
+): PumpOutcome {
   const changed = change ? transition(pump, change) : { pump, events: [], refusal: null };
   const settled = transition(changed.pump, (turn) => {
     for (const slot of SLOTS) settleChannel(turn, turn.pump.modules[slot]);
     settleBattery(turn);
     settleAlarms(turn);
   });
-  const readings = SLOTS.filter((slot) => hasReadingChanged(pump, settled.pump, slot)).map((slot) =>
-    readingEvent(settled.pump, slot),
+  const readings = SLOTS.filter((slot) => hasReadingChanged(lastRead, settled.pump, slot)).map(
+    (slot) => readingEvent(settled.pump, slot),
   );
   return {
     pump: settled.pump,
@@ -63,9 +67,12 @@ export function applyPumpCommand(pump: PumpState, command: PumpCommand): PumpOut
   );
 }
 
-/** Applies whatever is due at this moment. */
-export function settle(pump: PumpState): PumpOutcome {
-  return settledTransition(pump);
+/**
+ * Applies whatever is due at this moment. `before` is the pump before time last ran: a bag that
+ * emptied on the very millisecond has changed its channel's reading already.
+ */
+export function settle(pump: PumpState, before = pump): PumpOutcome {
+  return settledTransition(pump, undefined, before);
 }
 
 /** The pump time until something is next due. Infinity while the pump is at rest. */

@@ -37,6 +37,6 @@ export function elapse(state: SessionState, realMs: number): Outcome {
       spareBeats: beats,
     });
     if (pumpMs < dueInMs) return outcome;
-    outcome = applyDueSteps(withPumpOutcome(outcome, 'pump', settle(outcome.state.pump)));
+    outcome = applyDueSteps(withPumpOutcome(outcome, 'pump', settle(outcome.state.pump, pump)));
   }
 }
