@@ -11,6 +11,7 @@ import { AWAITED_ACTIONS, COUNTED_EVENTS, LEARNER_ACTIONS } from './learnerActio
 
 /** Seven days. */
 export const MAX_OFFSET_SEC = 604_800;
+export const MAX_SEQUENCE_LENGTH = 10;
 
 export const slotSchema = z.enum(SLOTS, 'required');
 export const secondsSchema = rangeSchema({ min: 0, max: MAX_OFFSET_SEC }).int('notWhole');
@@ -76,7 +77,10 @@ export const checkSchema = z.discriminatedUnion('kind', [
     id: idSchema,
     slot: slotSchema,
     alarm: z.enum(ALARM_KINDS, 'required'),
-    actions: z.array(z.enum(LEARNER_ACTIONS, 'required')).min(1, 'required').max(10, 'tooMany'),
+    actions: z
+      .array(z.enum(LEARNER_ACTIONS, 'required'))
+      .min(1, 'required')
+      .max(MAX_SEQUENCE_LENGTH, 'tooMany'),
   }),
   z.object({
     kind: z.literal('count'),

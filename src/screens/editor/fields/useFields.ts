@@ -53,3 +53,8 @@ export function useFields<Whole>(whole: Part<Whole>): Fields<Whole> {
   };
   return { field, typed };
 }
+
+/** Gives the props that tie a control to a whole part. */
+export function useField<Value>({ value, onChange, faults }: Part<Value>): BoundField<Value> {
+  return { value, onChange, ...useFaultAt(faults)() };
+}

@@ -5,7 +5,6 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { SYRINGE_SIZES_ML, type SyringeSize } from '@/services/pump/slots';
 
-
 export function useSyringeOptions(): Option<SyringeSize | null>[] {
   const term = useTranslator(clinicalMessages);
   return useMemo(

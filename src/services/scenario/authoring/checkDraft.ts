@@ -47,7 +47,7 @@ export const STANDARD_CHECKS: Check[] = [
 ];
 
 /** A Set check that asks for nothing beyond its rate and its deadline. */
-export const NO_FURTHER_CONDITIONS = {
+const NO_FURTHER_CONDITIONS = {
   drugId: null,
   doseValue: null,
   weightKg: null,
@@ -56,6 +56,12 @@ export const NO_FURTHER_CONDITIONS = {
   syringeSizeMl: null,
   from: null,
 };
+
+export function hasFurtherConditions(check: CheckDraft<'set'>): boolean {
+  return Object.entries(check).some(
+    ([key, value]) => key in NO_FURTHER_CONDITIONS && value !== null,
+  );
+}
 
 export function newCheck(kind: CheckKind, id: string, slot: Slot): CheckDraft {
   const by: Moment = { after: 'end' };

@@ -67,3 +67,12 @@ export function withCareArea(
     }
   });
 }
+
+/** The library's entries that now differ from a scenario's copies of them. */
+export function changedEntries(copies: readonly Drug[], library: readonly Drug[]): Drug[] {
+  // Both have been through one schema, so their keys are in the same order.
+  const copied = new Map(copies.map((copy) => [copy.id, JSON.stringify(copy)]));
+  return library.filter(
+    (drug) => copied.has(drug.id) && copied.get(drug.id) !== JSON.stringify(drug),
+  );
+}

@@ -32,6 +32,12 @@ export function newProgramDraft(type: ModuleType, hanging: ModuleDraft['hanging'
   };
 }
 
+/** One drug's dose or rate must never carry over to another. */
+export function withProgramDrug(program: ProgramDraft, drugId: string | null): ProgramDraft {
+  if (drugId === program.drugId) return program;
+  return { ...program, drugId, doseValue: null, rateMlH: null };
+}
+
 /** What hangs and what is programmed change to fit the other kind of module. */
 export function withModuleType(module: ModuleDraft, type: ModuleType): ModuleDraft {
   if (type === module.type) return module;

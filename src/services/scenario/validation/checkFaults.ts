@@ -3,6 +3,7 @@ import type { SegmentKind, Slot } from '@/services/pump/slots';
 
 import type { Check, Moment } from '../checkSchema';
 import type { Scenario } from '../scenarioShape';
+import { anchorKey } from '../triggerKeys';
 import { faultAt, faultIf, under, type Fault } from './fault';
 import { rateFaults, weightFaults } from './programFaults';
 import { drugIdFaults, moduleAt, slotFaults } from './references';
@@ -15,12 +16,6 @@ function momentFaults(scenario: Scenario, moment: Moment | null): Fault[] {
   }
   const impossible = moment?.after === 'action' && whyImpossible(scenario, moment, steps);
   return impossible ? faultAt('after', impossible) : [];
-}
-
-/** What a moment counts from, as text that is equal for equal anchors. */
-export function anchorKey(moment: Moment): string {
-  if (moment.after === 'step') return `step ${moment.stepId}`;
-  return moment.after === 'action' ? `${moment.action} ${moment.slot}` : moment.after;
 }
 
 function isReversed(from: Moment | null, by: Moment): boolean {

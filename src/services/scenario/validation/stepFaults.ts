@@ -2,6 +2,7 @@ import { canOccludeAt } from '@/services/pump/faults';
 
 import type { Scenario, ScenarioModule, ScenarioStep } from '../scenarioShape';
 import { hookOfEvent, needsModule, needsSecondary } from '../stepEvents';
+import { triggerKey } from '../triggerKeys';
 import { fitFaults } from './containerFaults';
 import { faultAt, faultIf, under, type Fault } from './fault';
 import { contentFaults } from './moduleFaults';
@@ -55,7 +56,7 @@ export function stepFaults(scenario: Scenario, step: ScenarioStep, index: number
 export function offsetFaults(steps: readonly (readonly [number, ScenarioStep])[]): Fault[] {
   const latest = new Map<string, { index: number; offsetSec: number }>();
   return steps.flatMap(([index, { waitFor, offsetSec }]): Fault[] => {
-    const trigger = `${waitFor?.action} ${waitFor?.slot}`;
+    const trigger = triggerKey(waitFor);
     const above = latest.get(trigger);
     latest.set(trigger, { index, offsetSec });
     if (!above || above.offsetSec <= offsetSec) return [];

@@ -1,0 +1,49 @@
+import type { CareArea, Drug } from '@/services/clinical/drugSchema';
+import type { Runtime } from '@/services/runtime/runtime';
+import type { SavedScenarios } from '@/services/runtime/savedScenarios';
+import {
+  newScenario,
+  scenarioDraftSchema,
+  type ScenarioDraft,
+} from '@/services/scenario/authoring/scenarioDraft';
+
+import { draftKey } from './storedDraft';
+
+export interface OpenedScenario {
+  status: 'found';
+  /** Differs each time that a scenario is opened. */
+  formId: string;
+  original: ScenarioDraft;
+  /** The changes that were neither saved nor discarded the last time. */
+  unsaved: ScenarioDraft | null;
+  draftKey: string;
+  library: Drug[];
+}
+
+function defaultCareArea({ library, settings, session }: Runtime): CareArea {
+  const { defaultCareAreaId } = settings.store.getState();
+  const area = library.careAreas.getState().items.find(({ id }) => id === defaultCareAreaId);
+  return area ?? session.store.getState().state.pump.careArea;
+}
+
+export async function openScenario(
+  id: string | undefined,
+  saved: SavedScenarios,
+  runtime: Runtime,
+): Promise<OpenedScenario | { status: 'missing' | 'unreadable' }> {
+  const [found, stored, drugs] = await Promise.all([
+    id ? saved.get(id) : null,
+    runtime.documents.read(draftKey(id), scenarioDraftSchema),
+    runtime.library.allDrugs(),
+  ]);
+  if (found && found.status !== 'found') return found;
+  const formId = runtime.services.secrets.randomId();
+  return {
+    status: 'found',
+    formId,
+    original: found?.value ?? newScenario(formId, defaultCareArea(runtime)),
+    unsaved: stored.status === 'found' ? stored.value : null,
+    draftKey: draftKey(id),
+    library: drugs.items,
+  };
+}

@@ -1,0 +1,65 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+
+import { colors, shadow, TOUCH_TARGET } from '@/components/theme';
+import { Text } from '@/components/ui/Text';
+
+import { shiftOf, type RowDrag } from './rowDrag';
+
+interface RowProps {
+  id: string;
+  index: number;
+  drag: RowDrag;
+}
+
+/** A row's number, by which it is dragged. The move buttons do the same without a drag. */
+export const DragHandle = memo(function DragHandle({ id, index, drag }: RowProps): ReactElement {
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        // Sooner than the page's own scrolling, which would otherwise take the touch.
+        .minDistance(1)
+        .onStart(({ absoluteY, translationY }) => drag.pickUp(id, absoluteY - translationY))
+        .onUpdate(({ absoluteY }) => drag.moveTo(absoluteY))
+        .onEnd((_event, finished) => drag.letGo(finished)),
+    [drag, id],
+  );
+  return (
+    <GestureDetector gesture={pan}>
+      <View style={styles.handle} collapsable={false} aria-hidden testID={`drag-step-${index + 1}`}>
+        <GripVertical size={18} color={colors.quietInk} />
+        <Text variant="label">{index + 1}</Text>
+      </View>
+    </GestureDetector>
+  );
+});
+
+export function DraggableRow(props: RowProps & { children: ReactNode }): ReactElement {
+  const { id, index, drag, children } = props;
+  const translateY = useStore(drag.store, (state) => shiftOf(state.drag, index));
+  const isHeld = useStore(drag.store, (state) => state.drag?.from === index);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => drag.noteHeight(id, nativeEvent.layout.height)}
+      style={[isHeld && styles.held, translateY !== 0 && { transform: [{ translateY }] }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    cursor: 'pointer',
+  },
+  held: { zIndex: 1, opacity: 0.92, boxShadow: shadow.raised },
+});

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import type { Option } from '@/components/form/option';
+import { useTranslator } from '@/services/i18n/hooks';
+import { actionMessages } from '@/services/i18n/messages/actions';
+import { editorStepMessages } from '@/services/i18n/messages/editorSteps';
+import type { AwaitedTrigger } from '@/services/scenario/checkSchema';
+import { AWAITED_ACTIONS } from '@/services/scenario/learnerActions';
+import { triggerKey } from '@/services/scenario/triggerKeys';
+
+import { useSlots } from './editorContext';
+
+export interface TriggerOption extends Option<string> {
+  trigger: AwaitedTrigger;
+}
+
+/** Each learner's action that time can be counted from, on each of the scenario's channels. */
+export function useTriggers(): TriggerOption[] {
+  const t = useTranslator(editorStepMessages);
+  const nameOf = useTranslator(actionMessages);
+  const slots = useSlots();
+  return useMemo(() => {
+    const triggers = [...slots, null].flatMap((slot) =>
+      AWAITED_ACTIONS.map((action) => ({ action, slot })),
+    );
+    return triggers.map((trigger) => {
+      const { slot } = trigger;
+      const action = nameOf(trigger.action);
+      const label = slot ? t('onChannel', { slot, action }) : t('onAnyChannel', { action });
+      return { value: triggerKey(trigger), label, trigger };
+    });
+  }, [slots, t, nameOf]);
+}
