@@ -1,10 +1,7 @@
-const withBasePath = require('../app.config');
-
-module.exports = withBasePath({
-  config: {
-    name: 'InfuDojo (stand-ins)',
-    slug: 'infudojo-stand-ins',
-    platforms: ['web'],
-    web: { output: 'single' },
-  },
-});
+module.exports = {
+  name: 'InfuDojo (stand-ins)',
+  slug: 'infudojo-stand-ins',
+  platforms: ['web'],
+  web: { output: 'single' },
+  experiments: { baseUrl: process.env.INFUDOJO_BASE_PATH },
+};

@@ -9,8 +9,8 @@ function createMetroConfig(projectRoot) {
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });
-  // The app config is compiled into the web bundle, and Metro's cache would keep an old one.
-  config.cacheVersion = JSON.stringify(require('../../app.json'));
+  // The app's version is compiled into the web bundle, and Metro's cache would keep an old one.
+  config.cacheVersion = require('../../app.json').expo.version;
   return config;
 }
 

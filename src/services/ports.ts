@@ -1,5 +1,7 @@
 /** What the app needs of a device. An entry file hands in the real services or stand-ins. */
 
+import type { ComponentType } from 'react';
+
 import type { OpenRepository } from './records/repository';
 
 export type Unsubscribe = () => void;
@@ -100,6 +102,8 @@ export interface HardwareKeysPort {
    * work a control reached with Tab are left out. The listener returns true if it used the key.
    */
   subscribe(listener: (key: string) => boolean): Unsubscribe;
+  /** Rendered once at the root, on a platform that gives keys only to a view. */
+  Capture?: ComponentType;
 }
 
 /**

@@ -16,10 +16,12 @@ export function registerApp(services: Services, routes: Routes): void {
     services,
     async () => (await loadDeferredScreens()).checkpointSchema,
   );
+  const KeyCapture = services.hardwareKeys.Capture;
   function App(): ReactElement {
     return (
       <RuntimeProvider runtime={runtime}>
         <ExpoRoot context={routes} />
+        {KeyCapture && <KeyCapture />}
       </RuntimeProvider>
     );
   }

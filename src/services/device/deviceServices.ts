@@ -14,7 +14,7 @@ import { haptics } from './haptics';
 import { readLocale } from './locale';
 import { createNativeAudio } from './native/audio';
 import { nativeFiles } from './native/files';
-import { nativeKeys } from './native/hardwareKeys';
+import { createNativeKeys } from './native/hardwareKeys';
 import { nativeSaltStore } from './native/saltStore';
 import { nativeScreen } from './native/screen';
 import { nativeStorageConditions } from './native/storageConditions';
@@ -43,7 +43,7 @@ export function createDeviceServices(): DeviceServices {
         files: nativeFiles,
         secrets: createSecrets(nativeSaltStore),
         screen: nativeScreen,
-        hardwareKeys: nativeKeys,
+        hardwareKeys: createNativeKeys(),
         storageConditions: nativeStorageConditions,
       };
 }

@@ -30,7 +30,8 @@ export function createNativeAudio(): AudioPort {
   async function start(sound: Sound, { loop }: { loop: boolean }): Promise<void> {
     const player = playerOf(sound);
     player.loop = loop;
-    await player.seekTo(0);
+    // With no tolerance given, iOS may land anywhere near the start.
+    await player.seekTo(0, 0, 0);
     const stoppedMeanwhile = loop && alarm !== sound;
     if (!stoppedMeanwhile) player.play();
   }

@@ -1,14 +1,27 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { type FilePrintOptions, printAsync, printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import type { FilesPort, OutgoingFile, PickedFile, ShareResult } from '@/services/ports';
 
+import { readLocale } from '../locale';
 import { chunksOf, safeFileName } from '../outgoingFile';
 
 /** iOS rejects with this code when the print dialog is closed without printing. */
 const PRINT_CANCELLED = 'ERR_PRINT_INCOMPLETE';
+
+const LETTER_REGIONS = 'US CA MX BZ CL CO CR DO GT NI PA PH PR SV VE'.split(' ');
+/** In points. */
+const LETTER = { width: 612, height: 792 };
+const A4 = { width: 595, height: 842 };
+/** iOS takes its margins from here. Android ignores these, and takes the document's own. */
+const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+function onPaper(html: string): FilePrintOptions {
+  const size = LETTER_REGIONS.includes(readLocale().region ?? '') ? LETTER : A4;
+  return { html, ...size, margins: MARGINS };
+}
 
 function cacheFile(name: string): File {
   return new File(Paths.cache, safeFileName(name));
@@ -38,14 +51,14 @@ async function pick(): Promise<PickedFile | null> {
 
 async function print(html: string): Promise<void> {
   try {
-    await printAsync({ html });
+    await printAsync(onPaper(html));
   } catch (error) {
     if ((error as { code?: string }).code !== PRINT_CANCELLED) throw error;
   }
 }
 
 async function sharePdf(name: string, html: string): Promise<ShareResult> {
-  const { uri } = await printToFileAsync({ html });
+  const { uri } = await printToFileAsync(onPaper(html));
   const named = cacheFile(name);
   await new File(uri).move(named, { overwrite: true });
   return offer(named, 'application/pdf');
