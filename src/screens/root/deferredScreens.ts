@@ -8,3 +8,4 @@ export { LibraryScreen } from '@/screens/library/LibraryScreen';
 export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { PinPrompt } from '@/screens/lock/PinPrompt';
 export { InstructorPanel } from '@/screens/panel/InstructorPanel';
+export { EditorScreen } from '@/screens/editor/EditorScreen';
