@@ -1,4 +1,5 @@
-import type { CareArea, Drug } from '@/services/clinical/drugSchema';
+import type { Drug } from '@/services/clinical/drugSchema';
+import { defaultCareAreaOf } from '@/services/runtime/careAreaFollower';
 import type { Runtime } from '@/services/runtime/runtime';
 import type { SavedScenarios } from '@/services/runtime/savedScenarios';
 import {
@@ -20,12 +21,6 @@ export interface OpenedScenario {
   library: Drug[];
 }
 
-function defaultCareArea({ library, settings, session }: Runtime): CareArea {
-  const { defaultCareAreaId } = settings.store.getState();
-  const area = library.careAreas.getState().items.find(({ id }) => id === defaultCareAreaId);
-  return area ?? session.store.getState().state.pump.careArea;
-}
-
 export async function openScenario(
   id: string | undefined,
   saved: SavedScenarios,
@@ -38,10 +33,11 @@ export async function openScenario(
   ]);
   if (found && found.status !== 'found') return found;
   const formId = runtime.services.secrets.randomId();
+  const careArea = defaultCareAreaOf(runtime.library, runtime.settings.store);
   return {
     status: 'found',
     formId,
-    original: found?.value ?? newScenario(formId, defaultCareArea(runtime)),
+    original: found?.value ?? newScenario(formId, careArea),
     unsaved: stored.status === 'found' ? stored.value : null,
     draftKey: draftKey(id),
     library: drugs.items,

@@ -13,8 +13,8 @@ export type FaultMarker = (field: NativeMethods | null) => void;
 export const FaultMarkerContext = createContext<FaultMarker | undefined>(undefined);
 
 export interface ShownFault {
-  error: string | undefined;
-  ref: FaultMarker | undefined;
+  error?: string;
+  ref?: FaultMarker;
 }
 
 export interface BoundField<Value> extends ShownFault {
