@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useTranslator } from '@/services/i18n/hooks';
-import { panelMessages } from '@/services/i18n/messages/panel';
+import { checkMessages } from '@/services/i18n/messages/checks';
 
 import { colors, radius, space, TOUCH_TARGET } from '../theme';
 import { keyProps } from '../ui/keyProps';
@@ -23,7 +23,7 @@ interface RatingButtonsProps {
 
 /** Met or not met. Pressing the chosen one again takes the rating back. */
 export function RatingButtons({ subject, value, onChange }: RatingButtonsProps): ReactElement {
-  const t = useTranslator(panelMessages);
+  const t = useTranslator(checkMessages);
   return (
     <View style={styles.pair}>
       {RATINGS.map(({ met, name, icon: RatingIcon, ground }) => {
@@ -34,7 +34,7 @@ export function RatingButtons({ subject, value, onChange }: RatingButtonsProps):
             key={name}
             role="checkbox"
             aria-checked={isChosen}
-            aria-label={`${t(name)}: ${subject}`}
+            aria-label={`${t(`verdict.${name}`)}: ${subject}`}
             onPress={toggle}
             {...keyProps({ ' ': toggle })}
             style={({ pressed }) => [

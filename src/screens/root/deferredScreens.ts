@@ -9,3 +9,5 @@ export { SettingsScreen } from '@/screens/settings/SettingsScreen';
 export { PinPrompt } from '@/screens/lock/PinPrompt';
 export { InstructorPanel } from '@/screens/panel/InstructorPanel';
 export { EditorScreen } from '@/screens/editor/EditorScreen';
+export { LogScreen } from '@/screens/log/LogScreen';
+export { ScenariosScreen } from '@/screens/scenarios/ScenariosScreen';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { SegmentedControl } from '@/components/form/SegmentedControl';
-import { ContainerFields } from '@/components/scenario/ContainerFields';
+import { ContainerFields } from '@/screens/editor/fields/ContainerFields';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { OrderFields } from '@/components/scenario/OrderFields';
+import { OrderFields } from '@/screens/editor/fields/OrderFields';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { isSameDrug, labelOf } from '@/services/clinical/label';
 import { useTranslator } from '@/services/i18n/hooks';
