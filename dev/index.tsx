@@ -4,14 +4,17 @@ import { registerApp } from '@/screens/root/registerApp';
 import { clock } from '@/services/device/clock';
 import { readLocale } from '@/services/device/locale';
 
+import { withDemoPin } from './demoPin';
 import { createStandInDevice } from './standIns/device';
 import { createMemoryRepository } from './standIns/repository';
 
+const device = createStandInDevice(readLocale());
+
 // The clock is the real one: a person at the screen needs time to pass by itself.
 const services = {
-  ...createStandInDevice(readLocale()),
+  ...device,
   clock,
-  openRepository: async () => createMemoryRepository(),
+  openRepository: () => withDemoPin(createMemoryRepository(), device.secrets),
 };
 
 registerApp(services, require.context('../app'));

@@ -49,6 +49,6 @@ test('a number written in either convention is never read as another number', ()
         value,
       );
     }),
-    { seed: 1, numRuns: 500 },
+    { numRuns: 500 },
   );
 });

@@ -41,9 +41,11 @@ export function useTypedNumber(field: TypedNumberProps, notation: Notation): Typ
 
   const shown = draft ?? textOf(value, notation);
   const unreadable = Number.isNaN(notation.read(shown));
+  // A caller that sets `invalid` shows the reason itself.
+  const explains = unreadable && field.invalid === undefined && (!typing || Boolean(field.error));
   return {
     value: shown,
-    error: unreadable && (!typing || field.error) ? notation.unreadable : field.error,
+    error: explains ? notation.unreadable : field.error,
     onChange: (text) => {
       setDraft(text);
       setTyping(true);

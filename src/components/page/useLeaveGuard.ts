@@ -16,6 +16,13 @@ interface LeaveGuard {
   allowLeaving: () => void;
 }
 
+interface LeaveOptions {
+  /** The form keeps a draft, so a reload need not ask. */
+  survivesReload?: boolean;
+  /** Called once the user has chosen to discard. */
+  onDiscard?: () => void;
+}
+
 function useAskBeforeUnload(enabled: boolean): void {
   useEffect(() => {
     if (!enabled || Platform.OS !== 'web') return undefined;
@@ -26,7 +33,10 @@ function useAskBeforeUnload(enabled: boolean): void {
 }
 
 /** Asks before a changed form is left by Back, "Back to pump", a gesture or closing the tab. */
-export function useLeaveGuard(changed: boolean, { survivesReload = false } = {}): LeaveGuard {
+export function useLeaveGuard(
+  changed: boolean,
+  { survivesReload = false, onDiscard }: LeaveOptions = {},
+): LeaveGuard {
   const t = useTranslator(controlMessages);
   const confirm = useConfirm();
   const navigation = useNavigation();
@@ -35,14 +45,16 @@ export function useLeaveGuard(changed: boolean, { survivesReload = false } = {})
 
   const confirmLeave = useCallback(async () => {
     if (!changed || allowed.current) return true;
-    return confirm({
+    const discards = await confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
       destructive: true,
     });
-  }, [changed, confirm, t]);
+    if (discards) onDiscard?.();
+    return discards;
+  }, [changed, confirm, onDiscard, t]);
 
   const allowLeaving = useCallback(() => {
     allowed.current = true;

@@ -10,6 +10,8 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   tone?: Tone;
+  /** For a button that shows and hides something. */
+  expanded?: boolean;
   disabled?: boolean;
   testID?: string;
 }
@@ -19,6 +21,7 @@ export function IconButton({
   label,
   onPress,
   tone = 'neutral',
+  expanded,
   disabled = false,
   testID,
 }: IconButtonProps): ReactElement {
@@ -26,6 +29,7 @@ export function IconButton({
     <Pressable
       role="button"
       aria-label={label}
+      aria-expanded={expanded}
       disabled={disabled}
       onPress={() => onPress()}
       testID={testID}

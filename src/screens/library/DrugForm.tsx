@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { NumberField } from '@/components/form/NumberField';
 import { Card } from '@/components/ui/Card';
-import { drugSchema, type CareArea, type Drug } from '@/services/clinical/drugSchema';
+import { drugSchema, type Drug } from '@/services/clinical/drugSchema';
 import { RATE_RANGE_ML_H } from '@/services/clinical/ranges';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { libraryMessages } from '@/services/i18n/messages/library';

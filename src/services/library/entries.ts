@@ -4,6 +4,8 @@ import { NO_LIMITS } from '@/services/clinical/limits';
 import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
 import { NO_TEXT } from '@/utils/bilingual';
 
+import { isComplete } from './limitFigures';
+
 /** A form's starting point. It cannot be saved until it has a name and a strength. */
 export function blankDrug(id: string, careAreaId: string): Drug {
   return {
@@ -37,8 +39,7 @@ export function blankCareArea(id: string): CareArea {
 
 /** Whether the pump's list would hold two rows that a learner cannot tell apart. */
 export function hasTwinDrug(drug: Drug, library: readonly Drug[]): boolean {
-  const lacksAmount = drug.concentrationUnit !== null && drug.concentrationAmount === null;
-  if (lacksAmount) return false;
+  if (!isComplete(drug)) return false;
   return library.some(
     (other) =>
       other.id !== drug.id &&

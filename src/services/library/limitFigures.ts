@@ -44,7 +44,11 @@ export function isPositive(value: number | null): value is number {
   return value !== null && value > 0;
 }
 
-function isComplete({ concentrationAmount, concentrationUnit, diluentMl }: Strength): boolean {
+export function isComplete({
+  concentrationAmount,
+  concentrationUnit,
+  diluentMl,
+}: Strength): boolean {
   return isPositive(diluentMl) && (concentrationUnit === null || isPositive(concentrationAmount));
 }
 

@@ -11,6 +11,7 @@ import {
 } from '@/services/lock/pinRules';
 import type { DeviceServices } from '@/services/ports';
 
+import { hashNewPin, hashPin } from './pinHash';
 import type { SettingsStore } from './settings';
 
 export type PinVerdict = 'right' | 'wrong' | 'mustWait' | 'failed';
@@ -35,7 +36,6 @@ export function createLock(
 ): StoreApi<Lock> {
   const save = async (change: Partial<PinRecord>): Promise<boolean> =>
     (await settings.save(change)).saved;
-  const hashOf = (pin: string, salt: string): Promise<string> => secrets.sha256(`${salt}:${pin}`);
 
   async function currentRecord(): Promise<PinRecord> {
     // Until the settings are read, no PIN seems to be set.
@@ -55,7 +55,7 @@ export function createLock(
   async function judge(pin: string): Promise<PinVerdict> {
     const record = await currentRecord();
     if (!mayTry(record, clock.wallMs())) return 'mustWait';
-    if ((await hashOf(pin, (await secrets.readSalt()) ?? '')) !== record.pinHash) {
+    if ((await hashPin(pin, secrets)) !== record.pinHash) {
       await save(afterWrongPin(record, clock.wallMs()));
       return 'wrong';
     }
@@ -65,17 +65,8 @@ export function createLock(
     return 'right';
   }
 
-  /** The salt and the hash cannot be saved together, so a salt in use is never replaced. */
-  async function salt(): Promise<string> {
-    const stored = await secrets.readSalt();
-    if (stored !== null) return stored;
-    const fresh = secrets.randomId();
-    await secrets.writeSalt(fresh);
-    return fresh;
-  }
-
   async function setPin(pin: string | null): Promise<boolean> {
-    return save(freshRecord(pin === null ? null : await hashOf(pin, await salt())));
+    return save(freshRecord(pin === null ? null : await hashNewPin(pin, secrets)));
   }
 
   // Tries take turns, so that quick ones are all counted.

@@ -30,7 +30,7 @@ test('a field reads back exactly the number that it shows', () => {
       const text = formatter({ language: 'en', decimalMark }).plainNumber(value);
       expect(readNumberInRegion(text, decimalMark)).toMatchObject({ kind: 'number', value });
     }),
-    { seed: 1, numRuns: 500 },
+    { numRuns: 500 },
   );
 });
 
@@ -68,10 +68,7 @@ test.each([
 });
 
 test('a time offset reads back as it is shown', () => {
-  fc.assert(
-    fc.property(fc.nat(1e6), (seconds) => readTimeOffset(us.clock(seconds)) === seconds),
-    { seed: 1 },
-  );
+  fc.assert(fc.property(fc.nat(1e6), (seconds) => readTimeOffset(us.clock(seconds)) === seconds));
 });
 
 test('dates are in local time, with the month as a word', () => {

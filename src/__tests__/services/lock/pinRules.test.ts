@@ -31,7 +31,6 @@ test('each further wrong PIN waits longer than the last', () => {
         nextTryAt(afterWrongPins(count)),
       );
     }),
-    { seed: 1 },
   );
 });
 
