@@ -15,13 +15,17 @@ export function storedSession(id, events, { startedAt = FIRST_LESSON, label = ''
         label,
       },
     ],
-    events: events.map((event) => ({ ...event, sessionId: id, wallTime: startedAt + event.realMs })),
+    events: events.map((event) => ({
+      ...event,
+      sessionId: id,
+      wallTime: startedAt + event.realMs,
+    })),
   };
 }
 
 /** A log of any length, made of a real run's events over and over. It is no run to debrief. */
 export function repeatedEvents(count) {
-  const [first, ...rest] = play('pressorOcclusion', 'good').events;
+  const [first, ...rest] = play('pressor-occlusion', 'good').events;
   return Array.from({ length: count }, (_, index) => ({
     ...(index === 0 ? first : rest[(index - 1) % rest.length]),
     seq: index + 1,

@@ -14,9 +14,11 @@ import { MessageCard } from './MessageCard';
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const common = useTranslator(commonMessages);
   const t = useTranslator(startupMessages);
-  const { session } = useRuntime();
+  const { session, lock } = useRuntime();
 
   function backToPump(): void {
+    // The instructor's screens show only while unlocked, so locking is the way back.
+    lock.getState().lock();
     void retry();
   }
 

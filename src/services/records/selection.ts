@@ -48,10 +48,21 @@ export function filterDrugs(drugs: readonly Drug[], { careAreaId, search }: Drug
     .filter((drug) => !part || LANGUAGES.some((each) => drugSortKey(drug, each).includes(part)));
 }
 
+export interface NamedDrug {
+  drug: Drug;
+  sortKey: string;
+}
+
+export function namedDrugs(drugs: readonly Drug[], language: Language): NamedDrug[] {
+  return drugs.map((drug) => ({ drug, sortKey: drugSortKey(drug, language) }));
+}
+
+export function byName(a: NamedDrug, b: NamedDrug): number {
+  return compareText(a.sortKey, b.sortKey) || compareText(a.drug.id, b.drug.id);
+}
+
 export function selectDrugs(drugs: readonly Drug[], query: DrugQuery): Drug[] {
-  const sorted = filterDrugs(drugs, query)
-    .map((drug) => ({ drug, key: drugSortKey(drug, query.language) }))
-    .sort((a, b) => compareText(a.key, b.key) || compareText(a.drug.id, b.drug.id));
+  const sorted = namedDrugs(filterDrugs(drugs, query), query.language).sort(byName);
   return pageOf(sorted, query).map(({ drug }) => drug);
 }
 

@@ -3,11 +3,14 @@ import type { StoreApi } from 'zustand/vanilla';
 import { DEFAULT_CARE_AREA_ID } from '@/services/clinical/builtInLibrary';
 import builtIn from '@/services/clinical/builtInLibrary.json';
 import type { CareArea } from '@/services/clinical/drugSchema';
+import type { DraftStep } from '@/services/pump/draft';
 import type { Settings } from '@/services/records/settingsSchema';
 import type { SessionState } from '@/services/session/sessionState';
 
 import type { Library } from './library';
 import type { LiveSession } from './liveSession';
+
+const BEFORE_LIMITS: DraftStep[] = ['load', 'syringeSize', 'drug'];
 
 /** For the moments before the library is read, and for a library with no care area left. */
 function shippedCareArea(): CareArea {
@@ -23,7 +26,9 @@ export function defaultCareAreaOf(library: Library, settings: StoreApi<Settings>
 }
 
 function isIdle({ pump, run }: SessionState): boolean {
-  return !run && !pump.draft && Object.values(pump.modules).every(({ infusion }) => !infusion);
+  // A channel may be selected before the stored care area is known. No limit applies to it yet.
+  const isProgramming = pump.draft !== null && !BEFORE_LIMITS.includes(pump.draft.step);
+  return !run && !isProgramming && Object.values(pump.modules).every(({ infusion }) => !infusion);
 }
 
 /** Outside a scenario, the pump takes an edited care area or a new default as soon as it is idle. */

@@ -1,7 +1,6 @@
 import { sessionHeaderSchema } from '@/services/records/sessionSchema';
 import { TYPE_OF_CODE, type EventLogEntry } from '@/services/session/eventLog';
 import type { Command } from '@/services/session/session';
-import { createQueue } from '@/utils/queue';
 
 import type { History } from './history';
 import type { Runtime } from './runtime';
@@ -20,11 +19,9 @@ export interface HistoryEdits {
 
 export function createHistoryEdits(runtime: Runtime, history: History): HistoryEdits {
   const { storage, session, recorder, services } = runtime;
-  // Each edit reads before it writes, so two quick ticks must not share a sequence number.
-  const inTurn = createQueue();
 
   function edit(task: () => Promise<SaveResult>): Promise<SaveResult> {
-    return inTurn(task).catch((error: unknown) => ({ saved: false, error }));
+    return storage.inTurn(task).catch((error: unknown) => ({ saved: false, error }));
   }
 
   async function writeWaiting(): Promise<SaveResult> {

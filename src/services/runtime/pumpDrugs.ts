@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Drug } from '@/services/clinical/drugSchema';
-import { selectDrugs } from '@/services/records/selection';
+import { byName, namedDrugs, type NamedDrug } from '@/services/records/selection';
 import type { Settings } from '@/services/records/settingsSchema';
 
 import type { Library } from './library';
@@ -19,43 +19,49 @@ export function createPumpDrugs(
   { revisions }: Storage,
 ): PumpDrugs {
   const store: PumpDrugs = createStore<{ drugs: Drug[] | null }>(() => ({ drugs: null }));
-  let entries: Drug[] | null = null;
+  /** Sorted already, so that starting a scenario costs little however large the library is. */
+  const entriesByArea = new Map<string, NamedDrug[]>();
   let latestRead = 0;
 
-  function publish(): void {
-    if (!entries) return store.setState({ drugs: null });
+  function publish(entries: NamedDrug[]): void {
     const { pump, run } = live.getState().state;
     const own = run?.scenario.drugs.filter((drug) => drug.careAreaId === pump.careArea.id) ?? [];
-    const byId = new Map([...entries, ...own].map((drug) => [drug.id, drug]));
-    const { language } = settings.getState();
-    store.setState({ drugs: selectDrugs([...byId.values()], { language }) });
+    const ownIds = new Set(own.map(({ id }) => id));
+    const listed = entries
+      .filter(({ drug }) => !ownIds.has(drug.id))
+      .concat(namedDrugs(own, settings.getState().language));
+    store.setState({ drugs: listed.sort(byName).map(({ drug }) => drug) });
   }
 
-  async function read(): Promise<void> {
+  async function refresh(): Promise<void> {
     const thisRead = ++latestRead;
     const careAreaId = live.getState().state.pump.careArea.id;
-    // If the read fails, the pump still offers what it had, the scenario's entries and Basic.
+    const known = entriesByArea.get(careAreaId);
+    if (known) return publish(known);
+    store.setState({ drugs: null });
+    // If the read fails, the pump still offers the scenario's entries and a Basic infusion.
     const listing = await library.allDrugs({ careAreaId }).catch(() => null);
     if (thisRead !== latestRead) return;
-    entries = listing?.items ?? entries ?? [];
-    publish();
+    const entries = namedDrugs(listing?.items ?? [], settings.getState().language).sort(byName);
+    if (listing) entriesByArea.set(careAreaId, entries);
+    publish(entries);
   }
 
-  live.subscribe(({ state }, { state: before }) => {
-    if (state.pump.careArea.id !== before.pump.careArea.id) {
-      entries = null;
-      publish();
-      void read();
-    } else if (state.run?.scenario !== before.run?.scenario) {
-      publish();
-    }
+  function readAgain(): void {
+    entriesByArea.clear();
+    void refresh();
+  }
+
+  live.subscribe(({ state: { pump, run } }, { state: before }) => {
+    const isSameArea = pump.careArea.id === before.pump.careArea.id;
+    if (!isSameArea || run?.scenario !== before.run?.scenario) void refresh();
   });
   settings.subscribe((now, before) => {
-    if (now.language !== before.language) publish();
+    if (now.language !== before.language) readAgain();
   });
   revisions.subscribe((now, before) => {
-    if (now.library !== before.library) void read();
+    if (now.library !== before.library) readAgain();
   });
-  void read();
+  void refresh();
   return store;
 }

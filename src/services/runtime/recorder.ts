@@ -28,7 +28,8 @@ export function createRecorder(storage: Storage, clock: ClockPort): Recorder {
   function log(sessionId: string, { state, events }: Outcome, wallTime: number): void {
     if (events.length === 0) return;
     writer.addEvents(events.map((event) => ({ ...event, sessionId, wallTime })));
-    if (events[0]?.seq === 1) {
+    const isFirst = events[0]?.seq === 1;
+    if (isFirst) {
       writer.addSession({
         id: sessionId,
         startedAt: wallTime,
@@ -36,9 +37,9 @@ export function createRecorder(storage: Storage, clock: ClockPort): Recorder {
         scenarioName: state.run?.scenario.name ?? null,
         label: '',
       });
-      touch('history');
     }
-    touch('events');
+    // Readers hear of it once the session's state is set, since one of them may dispatch.
+    void Promise.resolve().then(() => (isFirst ? touch('events', 'history') : touch('events')));
   }
 
   function keep(checkpoint: Checkpoint | null): void {

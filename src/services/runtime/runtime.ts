@@ -63,6 +63,7 @@ export function createRuntime(
   }: Loaded): Promise<void> {
     library.careAreas.setState(careAreas);
     settings.store.setState(stored);
+    if (problem) storage.writer.stop();
     storage.status.setState({ loaded: true, problem });
     void storageConditions
       .requestPersistence()

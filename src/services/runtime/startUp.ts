@@ -2,13 +2,19 @@ import { builtInCareAreas, builtInDrugs } from '@/services/clinical/builtInLibra
 import { careAreaSchema, type CareArea } from '@/services/clinical/drugSchema';
 import type { Services } from '@/services/ports';
 import { parseRecords, type Listing } from '@/services/records/parseRecords';
-import type { Changes, Repository, StoredRecord } from '@/services/records/repository';
+import type {
+  Changes,
+  OpenRepository,
+  Repository,
+  StoredRecord,
+} from '@/services/records/repository';
 import { parseSettings, type Settings } from '@/services/records/settingsSchema';
 
 import type { StorageProblem } from './storage';
 import { createUnsavedRepository } from './unsavedRepository';
 
 const SEEDED_KEY = 'librarySeeded';
+const LONGEST_OPENING_MS = 60_000;
 
 /** All that start-up reads. None of it grows with the library or the history. */
 export interface Loaded {
@@ -42,11 +48,17 @@ function withoutSaving(problem: StorageProblem): Promise<Loaded> {
   return load(createUnsavedRepository(), problem);
 }
 
+/** In a browser, opening never answers if SQLite's worker fails to load. */
+function openInTime({ openRepository, clock }: Services): ReturnType<OpenRepository> {
+  return new Promise((resolve, reject) => {
+    const cancel = clock.after(LONGEST_OPENING_MS, () => reject(new Error('No answer')));
+    openRepository().finally(cancel).then(resolve, reject);
+  });
+}
+
 /** Opens the database, or leaves it untouched and says why not. */
-export async function startUp(
-  { storageConditions, openRepository }: Services,
-  onOpenElsewhere: () => void,
-): Promise<Loaded> {
+export async function startUp(services: Services, onOpenElsewhere: () => void): Promise<Loaded> {
+  const { storageConditions } = services;
   try {
     const access = await storageConditions.claim();
     if (access === 'openElsewhere') {
@@ -55,7 +67,7 @@ export async function startUp(
     } else if (access !== 'granted') {
       return await withoutSaving(access);
     }
-    const repository = await openRepository();
+    const repository = await openInTime(services);
     if (repository === 'newerVersion') return await withoutSaving(repository);
     if (!(await repository.getDocument(SEEDED_KEY))) await repository.commit([seedChanges()]);
     return await load(repository, null);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ClockPort, Persistence, StorageAccess } from '@/services/ports';
 import type { Changes, Ids, Repository } from '@/services/records/repository';
 import type { Settings } from '@/services/records/settingsSchema';
+import { createQueue, type Queue } from '@/utils/queue';
 
 import { createWriter, type Writer } from './writer';
 
@@ -38,6 +39,8 @@ export interface Storage {
   /** For reading. It resolves once start-up has settled what there is to read from. */
   repository: Promise<Repository>;
   writer: Writer;
+  /** For an edit that reads before it writes, so that no other such edit comes between. */
+  inTurn: Queue;
   touch(...topics: Topic[]): void;
   /** One transaction. A stream that throws rolls it back, and must not read while it runs. */
   commit(changes: Changes | (() => AsyncIterable<Changes>)): Promise<SaveResult>;
@@ -78,6 +81,7 @@ export function createStorage(repository: Promise<Repository>, clock: ClockPort)
     revisions,
     repository,
     writer,
+    inTurn: createQueue(),
     touch,
     onCommitted: (follow) => void followers.push(follow),
     async commit(changes) {
@@ -91,6 +95,7 @@ export function createStorage(repository: Promise<Repository>, clock: ClockPort)
       let following: (Promise<void> | void)[] = [];
       try {
         await writer.commit(noted(), () => {
+          committed.deletedSessions.forEach(writer.forget);
           following = followers.map((follow) => follow(committed));
           touch(...committed.topics);
         });

@@ -30,6 +30,7 @@ export interface Writer {
   flush(): Promise<void>;
   /** `onCommitted` runs before any later write begins. */
   commit(changes: ChangeStream, onCommitted: () => void): Promise<void>;
+  /** Ends the timed writes and retries. What is waiting can still be read. */
   stop(): void;
 }
 
