@@ -52,6 +52,7 @@ function rowOf(event: EventLogEntry, locale: Locale): LogRow {
   const t = translator(logMessages, locale);
   const [headline, details] = eventWords(event.detail, locale);
   return {
+    ...figureCells(event.detail, locale),
     seq: event.seq,
     wallTime: formatter(locale).isoDateTime(event.wallTime),
     simTime: event.simTime / MS_PER_SECOND,
@@ -60,7 +61,6 @@ function rowOf(event: EventLogEntry, locale: Locale): LogRow {
     by: t(`by.${event.by}`),
     event: headline,
     details,
-    ...figureCells(event.detail, locale),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { PanelCard } from '../PanelCard';
 import { ClickerSwitch } from './ClickerSwitch';
@@ -12,8 +12,7 @@ export function Observations({ style }: { style: StyleProp<ViewStyle> }): ReactE
     <PanelCard style={style}>
       <MarkMoment />
       <ObservedChecks />
-      {/* Only a browser reports a clicker's keys. */}
-      {Platform.OS === 'web' && <ClickerSwitch />}
+      <ClickerSwitch />
     </PanelCard>
   );
 }
