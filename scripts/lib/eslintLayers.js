@@ -10,7 +10,8 @@ const CORE = [
 ];
 const coreBefore = (folder) => CORE.slice(0, CORE.indexOf(folder));
 
-const PURE = [...CORE, ...['lock', 'library', 'records', 'transfer'].map(service)];
+const UNWORDED = [...CORE, ...['lock', 'library', 'records'].map(service)];
+const PURE = [...UNWORDED, service('transfer')];
 const PORTS = service('ports.ts');
 const WORDING = [service('i18n'), service('reports')];
 
@@ -19,9 +20,9 @@ const MAY_IMPORT = {
   [service('library')]: coreBefore(service('pump')),
   [service('lock')]: ['src/utils'],
   [service('records')]: [...CORE, service('lock')],
-  [service('transfer')]: [...coreBefore(service('debrief')), service('records')],
-  [service('i18n')]: PURE,
-  [service('reports')]: [...PURE, service('i18n')],
+  [service('i18n')]: UNWORDED,
+  [service('reports')]: [...UNWORDED, service('i18n')],
+  [service('transfer')]: [...UNWORDED, ...WORDING],
   [PORTS]: PURE,
   [service('device')]: ['src/utils', PORTS],
   [service('storage')]: [...PURE, PORTS],

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useConfirm } from '@/components/overlay/ConfirmProvider';
 import { showNotice } from '@/components/overlay/notices';
 import { Button } from '@/components/ui/Button';
+import { LibraryFileActions } from '@/screens/import/LibraryFileActions';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { libraryMessages } from '@/services/i18n/messages/library';
@@ -30,6 +31,7 @@ export function LibraryActions(): ReactElement {
 
   return (
     <>
+      <LibraryFileActions />
       <Button variant="quiet" icon={RotateCcw} label={t('restore')} onPress={restore} />
     </>
   );

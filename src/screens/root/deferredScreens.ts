@@ -11,3 +11,5 @@ export { InstructorPanel } from '@/screens/panel/InstructorPanel';
 export { EditorScreen } from '@/screens/editor/EditorScreen';
 export { LogScreen } from '@/screens/log/LogScreen';
 export { ScenariosScreen } from '@/screens/scenarios/ScenariosScreen';
+export { ImportScreen } from '@/screens/import/ImportScreen';
+export { TransferScreen } from '@/screens/transfer/TransferScreen';

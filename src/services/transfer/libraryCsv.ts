@@ -108,13 +108,11 @@ export async function* libraryCsv(
     if (entries.length === 0) yield csvRows([toRow(ofArea)], decimalMark);
     for (let start = 0; start < entries.length; start += ROWS_IN_CHUNK) {
       await pace(written / drugs.length);
-      const rows = entries
-        .slice(start, start + ROWS_IN_CHUNK)
-        .map((drug) => ({
-          ...ofArea,
-          ...drugCells(drug, language, other),
-          copy: copies.get(drug.id),
-        }));
+      const rows = entries.slice(start, start + ROWS_IN_CHUNK).map((drug) => ({
+        ...ofArea,
+        ...drugCells(drug, language, other),
+        copy: copies.get(drug.id),
+      }));
       written += rows.length;
       yield csvRows(rows.map(toRow), decimalMark);
     }

@@ -8,8 +8,8 @@ import { skippedRow, type SkippedRow } from './entries/rowFault';
 import { checkEntryCount } from './fileLimits';
 import { FileProblem } from './fileProblem';
 import { chooseSheets, type SheetChoice } from './layout/chooseSheets';
-import { missingFields, withChoices, type ColumnChoices } from './layout/chosenColumns';
-import type { Layout, UnclearColumn } from './layout/fields';
+import { missingFields, withChoices, type ChosenColumns } from './layout/chosenColumns';
+import { limitFields, type Layout, type UnclearColumn } from './layout/fields';
 import { findTables, type Table } from './layout/findTables';
 import { compareRows } from './merge/compareRows';
 import type { LibraryComparison, StoredLibrary } from './merge/libraryContents';
@@ -20,8 +20,7 @@ import { cellText, type Sheet } from './sheets/sheet';
 export interface ImportChoices {
   /** A position in `sheetChoices`. */
   sheet?: number;
-  /** By the key of each layout. */
-  columns?: Record<string, ColumnChoices>;
+  columns?: ChosenColumns;
   decimalMark?: DecimalMark;
   areaSource?: AreaSource;
 }
@@ -36,6 +35,7 @@ export interface ImportContext {
 
 export interface ImportOutcome extends LibraryComparison {
   skipped: SkippedRow[];
+  hasDurationColumns: boolean;
 }
 
 export interface ChosenLayout extends Layout {
@@ -104,5 +104,8 @@ export async function previewLibrary(
     skippedRow(row, '', { code: 'aboveHeader', params: {} }),
   );
   const skipped = inFileOrder([...strays, ...read.skipped, ...compared.skipped], sheets);
-  return { ...preview, outcome: { ...compared, skipped } };
+  const hasDurationColumns = layouts.some(({ taken }) =>
+    limitFields('duration').some((field) => taken[field]),
+  );
+  return { ...preview, outcome: { ...compared, skipped, hasDurationColumns } };
 }

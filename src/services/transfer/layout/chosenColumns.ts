@@ -1,7 +1,16 @@
-import { DOSE_LIMIT_FIELDS, FIELDS, limitFields, type Field, type Layout } from './fields';
+import {
+  DOSE_LIMIT_FIELDS,
+  FIELDS,
+  limitFields,
+  type Column,
+  type Field,
+  type Layout,
+} from './fields';
 
 /** What the instructor said that each column holds, by its index. Null leaves it out. */
-export type ColumnChoices = Record<number, Field | null>;
+type ColumnChoices = Record<number, Field | null>;
+/** By the key of each layout. */
+export type ChosenColumns = Record<string, ColumnChoices>;
 
 /** A column holds one field and a field has one column, so a choice displaces what was found. */
 export function withChoices(layout: Layout, choices: ColumnChoices = {}): Layout {
@@ -18,18 +27,33 @@ export function withChoices(layout: Layout, choices: ColumnChoices = {}): Layout
   return { ...layout, taken, unclear };
 }
 
-/** The choices after giving a field another column, or none. `layout` has the choices so far. */
-export function chooseColumn(
+export function withoutColumn(
+  chosen: ChosenColumns = {},
+  { key }: Layout,
+  index: number,
+): ChosenColumns {
+  return { ...chosen, [key]: { ...chosen[key], [index]: null } };
+}
+
+/** Gives a field another column, or none. `layout` has the choices so far. */
+export function withColumn(
+  chosen: ChosenColumns = {},
   layout: Layout,
-  choices: ColumnChoices | undefined,
   field: Field,
   index: number | null,
-): ColumnChoices {
-  const chosen = { ...choices };
+): ChosenColumns {
   const former = layout.taken[field];
-  if (former) chosen[former.index] = null;
-  if (index !== null) chosen[index] = field;
-  return chosen;
+  const freed = former ? withoutColumn(chosen, layout, former.index) : chosen;
+  return index === null
+    ? freed
+    : { ...freed, [layout.key]: { ...freed[layout.key], [index]: field } };
+}
+
+export function unusedColumns({ columns, taken }: Layout): Column[] {
+  const read = Object.values(taken).flatMap(({ index, unitBeside }) =>
+    unitBeside ? [index, index + 1] : [index],
+  );
+  return columns.filter(({ index, header }) => header !== '' && !read.includes(index));
 }
 
 /** The fields without which no row of the table can be an entry. */

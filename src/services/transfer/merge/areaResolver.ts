@@ -1,6 +1,5 @@
 import type { CareArea } from '@/services/clinical/drugSchema';
-import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
-import { NO_TEXT } from '@/utils/bilingual';
+import { blankCareArea } from '@/services/library/entries';
 
 import type { StatedArea } from '../entries/readEntry';
 import type { StatedRow } from '../entries/readRows';
@@ -26,15 +25,12 @@ function distinctAreas(rows: StatedRow[]): Map<string, StatedArea> {
   return areas;
 }
 
-/** With no maximums of its own, a new care area has the pump's. */
+/** It has a name of our own only where the row names none and the library has no care area. */
 function blankArea(stated: StatedArea, identities: NewIdentities): CareArea {
   const keys = nameKeys(stated.name);
-  return {
-    ...identities.forArea(keys),
-    name: keys.length > 0 ? NO_TEXT : { en: 'General', es: 'General' },
-    maxWeightKg: WEIGHT_RANGE_KG.max,
-    maxRateMlH: RATE_RANGE_ML_H.max,
-  };
+  const { id, builtIn } = identities.forArea(keys);
+  const area = { ...blankCareArea(id), builtIn };
+  return keys.length > 0 ? area : { ...area, name: { en: 'General', es: 'General' } };
 }
 
 /** Gives the care area of a row as it would be stored. With no name, that is the default one. */
@@ -59,7 +55,7 @@ export function areaResolver(
     const base = stored ?? blankArea(stated, identities);
     return {
       ...base,
-      name: stored && keys.length < 2 ? base.name : mergeName(stated.name, base.name),
+      name: keys.length === 0 ? base.name : mergeName(stated.name, base.name),
       maxWeightKg: stated.maxWeightKg ?? base.maxWeightKg,
       maxRateMlH: stated.maxRateMlH ?? base.maxRateMlH,
     };

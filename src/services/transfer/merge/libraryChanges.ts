@@ -1,6 +1,9 @@
 import type { Changes } from '@/services/records/repository';
 
+import type { Pace } from '../pace';
 import { incomingOf, type Comparison, type LibraryComparison } from './libraryContents';
+
+const DRUGS_IN_PART = 500;
 
 /** `keep` only adds. `update` also takes the file's version. `replace` also removes the rest. */
 export type MergeMode = 'keep' | 'update' | 'replace';
@@ -53,4 +56,14 @@ export function libraryChanges(
     settings: newDefaultId === defaultId ? {} : { defaultCareAreaId },
   });
   return { apply: changes('apply', newDefaultId), undo: changes('undo', defaultId) };
+}
+
+/** The same transaction as a stream, so that storing thousands of entries shows progress. */
+export async function* inParts(changes: Changes, pace: Pace): AsyncGenerator<Changes> {
+  const { drugs = [], ...rest } = changes;
+  yield rest;
+  for (let start = 0; start < drugs.length; start += DRUGS_IN_PART) {
+    await pace(start / drugs.length);
+    yield { drugs: drugs.slice(start, start + DRUGS_IN_PART) };
+  }
 }

@@ -1,13 +1,12 @@
 import { drugSchema, type BolusRule, type Drug } from '@/services/clinical/drugSchema';
-import { limitsOutOfOrder, type Limits } from '@/services/clinical/limits';
+import { limitsOutOfOrder, NO_LIMITS, type Limits } from '@/services/clinical/limits';
+import { blankDrug } from '@/services/library/entries';
 import { NO_TEXT, type Bilingual } from '@/utils/bilingual';
 
 import type { StatedBolus, StatedEntry, StatedName } from '../entries/readEntry';
 import type { SkipReason } from '../entries/rowFault';
 import { nameKeys } from './identity';
 import type { Identity } from './newIdentities';
-
-const NO_LIMITS: Limits = { hardMin: null, softMin: null, softMax: null, hardMax: null };
 
 /** A file with both languages sets both. One that only spells a stored name anew changes none. */
 export function mergeName(stated: StatedName, stored: Bilingual): Bilingual {
@@ -25,23 +24,10 @@ function mergeBolus(stated: StatedBolus, stored: BolusRule | null): BolusRule {
 }
 
 export function blankEntry(entry: StatedEntry, careAreaId: string, identity: Identity): Drug {
-  const { concentrationAmount, concentrationUnit, diluentMl } = entry.strength;
-  return {
-    id: identity.id,
-    careAreaId,
-    name: NO_TEXT,
-    labelName: NO_TEXT,
-    concentrationAmount,
-    concentrationUnit,
-    diluentMl,
-    doseUnit: entry.doseUnit,
-    hardMin: null,
-    softMin: null,
-    softMax: null,
-    hardMax: null,
-    bolus: null,
-    builtIn: identity.builtIn,
-  };
+  const drug = Object.assign(blankDrug(identity.id, careAreaId), entry.strength);
+  drug.doseUnit = entry.doseUnit;
+  drug.builtIn = identity.builtIn;
+  return drug;
 }
 
 /** The stored entry with what the row states. A field that has no column keeps its value. */
