@@ -1,6 +1,7 @@
 import type { Drug } from '@/services/clinical/drugSchema';
 import { fits } from '@/services/pump/containers';
 import type { Hook, ModuleType } from '@/services/pump/slots';
+import { fromMl } from '@/services/pump/volume';
 
 import type { ScenarioContainer } from '../scenarioShape';
 import { faultAt, faultIf, type Fault } from './fault';
@@ -26,7 +27,7 @@ export function volumeFaults(
     return faultIf(infusedMl > limit, 'volumeMl', { code: 'infusedAboveLabel', limit });
   }
   // An unnamed fluid has no label, so what it holds is also its size.
-  if (!drug && volumeMl === 0) return faultAt('volumeMl', 'notPositive');
+  if (!drug && fromMl(volumeMl) === 0) return faultAt('volumeMl', 'notPositive');
   const limit = syringeSizeMl ?? drug?.diluentMl ?? Infinity;
   return faultIf(volumeMl > limit, 'volumeMl', { code: 'aboveContainer', limit });
 }

@@ -4,6 +4,7 @@ import { isWeightBased } from '@/services/clinical/units';
 import { judgeSetting, rateRange, weightRange } from '@/services/pump/guardrails';
 import { doseUnitOf, isDosed, shownRate } from '@/services/pump/program';
 import type { ModuleType } from '@/services/pump/slots';
+import { fromMl } from '@/services/pump/volume';
 
 import type { Scenario, ScenarioProgram } from '../scenarioShape';
 import { scenarioDrug, stageSetting } from '../staging';
@@ -61,9 +62,10 @@ export function programFaults(
 ): Fault[] {
   const unworkable = settingFaults(scenario, program);
   const rates = rateRange(type, scenario.careArea);
+  const isComplete = fromMl(program.infusedMl) >= fromMl(program.vtbiMl);
   return [
     ...(unworkable.length > 0 ? unworkable : guardrailFaults(scenario, program, rates)),
-    ...faultIf(program.infusedMl >= program.vtbiMl, 'infusedMl', 'infusedNotBelowVtbi'),
+    ...faultIf(isComplete, 'infusedMl', 'infusedNotBelowVtbi'),
     ...faultIf(type === 'pump' && program.syringeSizeMl !== null, 'syringeSizeMl', 'needsBag'),
   ];
 }
