@@ -3,8 +3,10 @@ import '@expo/metro-runtime';
 import { registerApp } from '@/screens/root/registerApp';
 import { clock } from '@/services/device/clock';
 import { readLocale } from '@/services/device/locale';
+import type { Repository } from '@/services/records/repository';
 
 import { withDemoPin } from './demoPin';
+import { sampleHistory } from './sampleHistory';
 import { createStandInDevice } from './standIns/device';
 import { createMemoryRepository } from './standIns/repository';
 
@@ -14,7 +16,11 @@ const device = createStandInDevice(readLocale());
 const services = {
   ...device,
   clock,
-  openRepository: () => withDemoPin(createMemoryRepository(), device.secrets),
+  async openRepository(): Promise<Repository> {
+    const repository = createMemoryRepository();
+    await repository.commit(sampleHistory(clock.wallMs()));
+    return withDemoPin(repository, device.secrets);
+  },
 };
 
 registerApp(services, require.context('../app'));

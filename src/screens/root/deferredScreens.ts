@@ -13,3 +13,5 @@ export { LogScreen } from '@/screens/log/LogScreen';
 export { ScenariosScreen } from '@/screens/scenarios/ScenariosScreen';
 export { ImportScreen } from '@/screens/import/ImportScreen';
 export { TransferScreen } from '@/screens/transfer/TransferScreen';
+export { DebriefScreen } from '@/screens/debrief/DebriefScreen';
+export { HistoryScreen } from '@/screens/history/HistoryScreen';

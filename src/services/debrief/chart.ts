@@ -2,7 +2,7 @@ import type { Mark, MarkKind } from './marks';
 import type { BandKind } from './timeline';
 
 /** What a colour is for. The screen and the printed page each choose their own. */
-export type Ink = 'ink' | 'quiet' | 'grid' | 'band' | 'paper' | 'delivered' | 'alarm' | 'astray';
+export type Ink = 'ink' | 'quiet' | 'grid' | 'band' | 'delivered' | 'alarm' | 'astray';
 
 export interface Shape {
   /** SVG path data. */

@@ -24,8 +24,8 @@ export const debriefMessages = defineMessages({
     loadFailed: 'Could not read the session.',
 
     findings: 'What happened',
-    noFindings: 'Nothing went wrong on the pump: no wrong dose, no gap and no override.',
-    showAll: 'Show all %{count}',
+    noFindings: 'The record shows no error on the pump.',
+    showMore: 'Show more (%{left} left)',
     andMore: 'And %{count} more: see the debrief in the app.',
     'figure.wrongDose': 'at the wrong dose',
     'figure.gap': 'longest stop in delivery',
@@ -33,15 +33,15 @@ export const debriefMessages = defineMessages({
     'figure.hardLimits': { one: 'hard-limit block', other: 'hard-limit blocks' },
 
     reached: '%{volume} reached the patient',
-    'truths.worst': '%{segment}, from %{at}, when it was furthest out',
-    'truths.last': '%{segment}, as it last ran',
+    'truths.worst': 'From %{at}, when they were furthest apart.',
+    'truths.last': 'As it last ran.',
     ordered: 'Ordered',
     hanging: 'Hanging',
     programmed: 'Programmed',
     delivered: 'Delivered',
     drug: 'Drug',
     syringe: 'Syringe',
-    differs: 'Differs: %{value}',
+    strength: 'Strength',
     inAll: '%{amount} in all',
 
     'chart.dose': 'Dose over time, %{unit}',
@@ -72,6 +72,7 @@ export const debriefMessages = defineMessages({
     'alarms.restart': 'To restart',
     'alarms.refused': 'Refused restarts',
     'alarms.never': 'Not done',
+    'alarms.notSilenced': 'Not silenced',
     'alarms.byInstructor': '%{time}, by the instructor',
     'alarms.looked': 'Looked at: %{places}',
 
@@ -90,7 +91,7 @@ export const debriefMessages = defineMessages({
     printFailed: 'Could not make the page — try again',
     runAgain: 'Run again',
     openLog: 'Event log',
-    addLabel: 'Add learner or group',
+    refresh: 'Update',
     fileName: 'infudojo-debrief',
   },
   es: {
@@ -117,9 +118,8 @@ export const debriefMessages = defineMessages({
     loadFailed: 'No se pudo leer la sesión.',
 
     findings: 'Qué ocurrió',
-    noFindings:
-      'Nada salió mal en la bomba: ni dosis erróneas, ni interrupciones, ni límites sobrepasados.',
-    showAll: 'Mostrar todo (%{count})',
+    noFindings: 'El registro no muestra ningún error en la bomba.',
+    showMore: 'Mostrar más (quedan %{left})',
     andMore: 'Y %{count} más: consulte el debriefing en la aplicación.',
     'figure.wrongDose': 'con una dosis errónea',
     'figure.gap': 'de interrupción más larga',
@@ -133,15 +133,15 @@ export const debriefMessages = defineMessages({
     },
 
     reached: 'El paciente recibió %{volume}',
-    'truths.worst': '%{segment}, desde %{at}, en su mayor desviación',
-    'truths.last': '%{segment}, con su última programación',
+    'truths.worst': 'Desde %{at}, cuando más diferían.',
+    'truths.last': 'Con su última programación.',
     ordered: 'Prescrito',
     hanging: 'Colgado',
     programmed: 'Programado',
     delivered: 'Administrado',
     drug: 'Fármaco',
     syringe: 'Jeringa',
-    differs: 'No coincide: %{value}',
+    strength: 'Concentración',
     inAll: '%{amount} en total',
 
     'chart.dose': 'Dosis en el tiempo, %{unit}',
@@ -172,6 +172,7 @@ export const debriefMessages = defineMessages({
     'alarms.restart': 'Hasta reanudar',
     'alarms.refused': 'Reanudaciones rechazadas',
     'alarms.never': 'No se hizo',
+    'alarms.notSilenced': 'Sin silenciar',
     'alarms.byInstructor': '%{time}, por el instructor',
     'alarms.looked': 'Se revisó: %{places}',
 
@@ -190,7 +191,7 @@ export const debriefMessages = defineMessages({
     printFailed: 'No se pudo crear la página — inténtelo de nuevo',
     runAgain: 'Repetir',
     openLog: 'Registro de eventos',
-    addLabel: 'Añadir estudiante o grupo',
+    refresh: 'Actualizar',
     fileName: 'infudojo-debriefing',
   },
 });
