@@ -31,7 +31,11 @@ const DRAWINGS: Record<LinePlace | 'pump', (faulty: boolean) => ReactElement> = 
   container: (empty) => (
     <>
       {tubing('M38 42v18')}
-      <Path d="M25 3h26q4 0 4 4v25q0 12-17 12T21 32V7q0-4 4-4z" fill={plastic} stroke={plasticEdge} />
+      <Path
+        d="M25 3h26q4 0 4 4v25q0 12-17 12T21 32V7q0-4 4-4z"
+        fill={plastic}
+        stroke={plasticEdge}
+      />
       {!empty && <Path d="M22 16h32v16q0 11-16 11T22 32z" fill={fluid} />}
       <Rect x={33} y={46} width={10} height={12} rx={3} fill={plastic} stroke={plasticEdge} />
     </>

@@ -6,7 +6,7 @@ function emsOf(character: string): number {
   return /[A-Z]/.test(character) ? 0.68 : 0.58;
 }
 
-function widthOf(text: string, size: number): number {
+export function textWidth(text: string, size: number): number {
   return [...text].reduce((ems, character) => ems + emsOf(character), 0) * size;
 }
 
@@ -15,8 +15,8 @@ export function linesNeeded(text: string, size: number, width: number): number {
   let lines = 1;
   let line = '';
   for (const word of text.match(/[^\s-]+[\s-]*/g) ?? []) {
-    if (widthOf(word.trim(), size) > width) return Infinity;
-    const wraps = widthOf((line + word).trim(), size) > width;
+    if (textWidth(word.trim(), size) > width) return Infinity;
+    const wraps = textWidth((line + word).trim(), size) > width;
     lines += wraps ? 1 : 0;
     line = wraps ? word : line + word;
   }

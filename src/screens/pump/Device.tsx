@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Connector } from '@/components/pump/Connector';
+import { pumpColors } from '@/components/pump/pumpColors';
+import { radius } from '@/components/theme';
+import { SLOTS, type Slot } from '@/services/pump/slots';
+
+import { ChannelColumn } from './modules/ChannelColumn';
+import { columnParts } from './modules/columnParts';
+import { PhoneChannels } from './modules/PhoneChannels';
+import { Unit } from './unit/Unit';
+import { useAttachedSlots } from './useDerived';
+import { useLayout } from './useLayout';
+
+/** The unit and its modules, arranged for the screen. */
+export function Device(): ReactElement {
+  const { arrangement, isPhone, gap } = useLayout();
+  const flanked = arrangement === 'flanked';
+  const inRow = flanked || arrangement === 'phoneTurned';
+  return (
+    <View style={[styles.device, inRow && styles.row, arrangement !== 'stacked' && { gap }]}>
+      {!isPhone && <View style={styles.rail} />}
+      {isPhone ? (
+        <PhoneChannels />
+      ) : (
+        <Bank slots={flanked ? ['A', 'B'] : SLOTS} freeSide={flanked ? 'left' : 'right'} />
+      )}
+      <Unit />
+      {flanked && <Bank slots={['C', 'D']} freeSide="right" />}
+    </View>
+  );
+}
+
+interface BankProps {
+  slots: readonly Slot[];
+  freeSide: 'left' | 'right';
+}
+
+function Bank({ slots, freeSide }: BankProps): ReactElement {
+  const { channel, gap } = useLayout();
+  const attached = useAttachedSlots().filter((slot) => slots.includes(slot));
+  const { hangHeight, bodyHeight } = columnParts(channel);
+  const connector = attached.length < slots.length && (
+    <View style={[styles.free, { marginTop: hangHeight, height: bodyHeight }]}>
+      <Connector side={freeSide} reach={gap} />
+    </View>
+  );
+  return (
+    <View style={[styles.row, { gap, height: channel.height }]}>
+      {freeSide === 'left' && connector}
+      {attached.map((slot) => (
+        <ChannelColumn key={slot} slot={slot} />
+      ))}
+      {freeSide === 'right' && connector}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  device: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  rail: {
+    position: 'absolute',
+    top: 2,
+    left: 0,
+    right: 0,
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: pumpColors.edge,
+  },
+  free: { justifyContent: 'center' },
+});

@@ -1,0 +1,56 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TouchSurface } from '@/components/pump/keys/TouchSurface';
+import { MotionContext } from '@/components/pump/motion';
+import { colors } from '@/components/theme';
+import { InstructorAccess } from '@/screens/panel/InstructorAccess';
+import { useLive } from '@/services/runtime/hooks';
+
+import { BedsideSheets } from './bedside/BedsideSheets';
+import { TopBar } from './bedside/TopBar';
+import { Device } from './Device';
+import { pumpLayout } from './layout';
+import { createScreenStore, ScreenStoreContext } from './screenState';
+import { LayoutContext } from './useLayout';
+
+export function PumpScreen(): ReactElement {
+  const [screen] = useState(createScreenStore);
+  const { width, height } = useWindowDimensions();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const layout = useMemo(
+    () => pumpLayout({ width: width - left - right, height: height - top - bottom }),
+    [width, height, top, right, bottom, left],
+  );
+  const safeArea = {
+    paddingTop: top,
+    paddingBottom: bottom + layout.margin,
+    paddingLeft: left + layout.margin,
+    paddingRight: right + layout.margin,
+  };
+
+  const sessionId = useLive((live) => live.sessionId);
+  useEffect(() => screen.setState(screen.getInitialState()), [screen, sessionId]);
+
+  return (
+    <InstructorAccess>
+      <ScreenStoreContext value={screen}>
+        <LayoutContext value={layout}>
+          <MotionContext value={!useReducedMotion()}>
+            <TouchSurface role="main" style={[styles.room, safeArea]}>
+              <TopBar />
+              <Device />
+            </TouchSurface>
+            <BedsideSheets />
+          </MotionContext>
+        </LayoutContext>
+      </ScreenStoreContext>
+    </InstructorAccess>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flex: 1, overflow: 'hidden', userSelect: 'none', backgroundColor: colors.room },
+});

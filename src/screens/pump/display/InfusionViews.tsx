@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChannelBadge } from '@/components/pump/ChannelBadge';
+import { pumpColors } from '@/components/pump/pumpColors';
+import { PumpText } from '@/components/pump/PumpText';
+import { useFormat, useTranslator } from '@/services/i18n/hooks';
+import { clinicalMessages } from '@/services/i18n/messages/clinical';
+import { pumpMessages } from '@/services/i18n/messages/pump';
+import type { Infusion } from '@/services/pump/module';
+import type { Slot } from '@/services/pump/slots';
+import { usePump } from '@/services/runtime/hooks';
+
+import { useChannelStatus, useShownProgram } from '../modules/useChannel';
+import { useModule } from '../useDerived';
+import { Band, bandStyles } from './Band';
+import { Figure, FigureRow, RowNote, useRowSizes, type RowSizes } from './FigureRow';
+import { DrugTitle } from './PageTitle';
+import { mlLeft, percentDone, secondsLeft } from './progress';
+import { useDisplayType } from './useDisplayType';
+
+function useInfusionFigure(slot: Slot, figureOf: (infusion: Infusion) => number): number {
+  return useModule(slot, ({ infusion }) => (infusion ? figureOf(infusion) : 0));
+}
+
+export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
+  const term = useTranslator(clinicalMessages);
+  const format = useFormat();
+  const { drug, weightKg, doseValue, doseUnit, rateMlH } = useShownProgram(slot);
+  const rows = [
+    { label: term('field.weight'), value: weightKg, unit: 'kg' },
+    { label: term('field.dose'), value: doseValue, unit: format.unit(doseUnit) },
+    { label: term('field.rate'), value: rateMlH, unit: 'mL/h' },
+  ].filter(({ value }) => value !== null);
+  const sizes = useRowSizes([...rows.map((row) => row.unit), 'mL'], false);
+  return (
+    <>
+      <DrugTitle slot={slot} drug={drug} tag={useChannelStatus(slot).stateWords} />
+      {rows.map(({ label, value, unit }) => (
+        <FigureRow key={label} label={label} unit={unit} sizes={sizes}>
+          <Figure text={format.number(value ?? 0)} sizes={sizes} />
+        </FigureRow>
+      ))}
+      <FigureRow label={term('field.vtbi')} note={<TimeLeft slot={slot} />} unit="mL" sizes={sizes}>
+        <VolumeLeft slot={slot} sizes={sizes} />
+      </FigureRow>
+      <ProgressBar slot={slot} height={4} />
+    </>
+  );
+}
+
+function VolumeLeft({ slot, sizes }: { slot: Slot; sizes: RowSizes }): ReactElement {
+  return <Figure text={useFormat().number(useInfusionFigure(slot, mlLeft))} sizes={sizes} />;
+}
+
+function TimeLeft({ slot }: { slot: Slot }): ReactElement | null {
+  const t = useTranslator(pumpMessages);
+  const format = useFormat();
+  const seconds = useInfusionFigure(slot, secondsLeft);
+  return seconds > 0 ? <RowNote text={t('left', { amount: format.duration(seconds) })} /> : null;
+}
+
+export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
+  const { small, body, title } = useDisplayType();
+  const { name } = useShownProgram(slot);
+  const selected = usePump((pump) => pump.selected === slot);
+  return (
+    <Band accessible style={styles.summary}>
+      <ChannelBadge slot={slot} size={title + 7} selected={selected} />
+      <View style={bandStyles.fill}>
+        <PumpText size={name.length > 20 ? small : body} weight="semiBold" numberOfLines={1}>
+          {name}
+        </PumpText>
+        <RowNote text={useChannelStatus(slot).stateWords} />
+      </View>
+      <View style={styles.remaining}>
+        <VtbiLeft slot={slot} />
+        <TimeLeft slot={slot} />
+      </View>
+      <ProgressBar slot={slot} height={2} />
+    </Band>
+  );
+}
+
+function VtbiLeft({ slot }: { slot: Slot }): ReactElement {
+  const term = useTranslator(clinicalMessages);
+  const volume = useFormat().quantity(useInfusionFigure(slot, mlLeft), 'mL');
+  return (
+    <PumpText size={useDisplayType().body} weight="medium">
+      {`${term('field.vtbi')} ${volume}`}
+    </PumpText>
+  );
+}
+
+function ProgressBar({ slot, height }: { slot: Slot; height: number }): ReactElement {
+  const scaleX = useInfusionFigure(slot, percentDone) / 100;
+  return (
+    <View style={[styles.track, { height }]}>
+      <View style={[styles.done, { transform: [{ scaleX }] }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, maxHeight: 72 },
+  remaining: { alignItems: 'flex-end' },
+  track: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: pumpColors.displayPanel,
+  },
+  done: { flex: 1, transformOrigin: 'left', backgroundColor: pumpColors.displayActive },
+});
