@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { editorMessages } from '@/services/i18n/messages/editor';
+import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
 import { useCareAreas } from '@/services/runtime/hooks';
 import { withCareArea } from '@/services/scenario/authoring/drugCopies';
 import { LEVELS } from '@/services/scenario/scenarioShape';
@@ -41,6 +42,7 @@ function CareAreaSelect(): ReactElement {
 
 export function AboutSection(): ReactElement {
   const t = useTranslator(editorMessages);
+  const list = useTranslator(scenarioListMessages);
   const name = useField(useDraftPart('name'));
   const objective = useField(useDraftPart('objective'));
   const level = useField(useDraftPart('level'));
@@ -56,7 +58,7 @@ export function AboutSection(): ReactElement {
           <CareAreaSelect />
           <Select
             label={t('level')}
-            options={LEVELS.map((value) => ({ value, label: t(`level.${value}`) }))}
+            options={LEVELS.map((value) => ({ value, label: list(`level.${value}`) }))}
             {...level}
           />
           <NumberField label={t('length')} unit="min" {...length} onUnreadable={length.onChange} />

@@ -7,6 +7,7 @@ import { colors, space } from '@/components/theme';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
+import { checkMessages } from '@/services/i18n/messages/checks';
 import { editorCheckMessages } from '@/services/i18n/messages/editorChecks';
 import {
   CHECK_KINDS,
@@ -58,12 +59,15 @@ function CheckSentence({ value, ...check }: Part<CheckDraft>): ReactElement {
 
 export function CheckList(): ReactElement {
   const t = useTranslator(editorCheckMessages);
+  const debrief = useTranslator(checkMessages);
   const { newId } = useEditor();
   const checks = useDraftPart('checks');
   const [firstSlot = 'A'] = useSlots();
   const [isChoosing, setChoosing] = useState(false);
   const count = checks.value.length;
   const observed = checks.value.filter(({ kind }) => kind === 'observed').length;
+  const nameOf = (kind: CheckKind): string =>
+    kind === 'setAsOrdered' ? t('asOrdered') : debrief(`kind.${kind}`);
 
   function add(kind: CheckKind): void {
     setChoosing(false);
@@ -82,7 +86,7 @@ export function CheckList(): ReactElement {
           <View key={check.value.id} role="group" aria-label={name} style={styles.check}>
             <View style={styles.wide}>
               <Text variant="small" tone="quiet" style={styles.kind}>
-                {t(`kind.${check.value.kind}`)}
+                {nameOf(check.value.kind)}
               </Text>
               <Row>
                 <CheckSentence {...check} />
@@ -98,7 +102,7 @@ export function CheckList(): ReactElement {
           title={t('add')}
           options={CHECK_KINDS.map((kind) => ({
             value: kind,
-            label: t(`kind.${kind}`),
+            label: nameOf(kind),
             description: t(`about.${kind}`),
           }))}
           onChoose={add}
