@@ -27,5 +27,9 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  {
+    files: ['src/services/device/deviceServices.ts'],
+    rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['/services$'] }] },
+  },
   layers,
 ]);

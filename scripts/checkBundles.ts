@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { runExpo } from './lib/expoCli';
 import { fromRoot } from './lib/paths';
+import { buildWeb } from './web/buildWeb';
 
 const NOT_SHIPPED = /^\/?(dev|scripts|src\/__tests__)\//;
 
@@ -11,8 +12,9 @@ const NOT_SHIPPED = /^\/?(dev|scripts|src\/__tests__)\//;
 function bundledFiles(project: string, platform: string): string[] {
   const output = mkdtempSync(fromRoot(project, 'dist-check-'));
   try {
-    const flags = ['--source-maps', '--no-bytecode', '--output-dir', output];
-    runExpo(project, ['export', '--platform', platform, ...flags]);
+    const flags = ['--source-maps', '--no-bytecode'];
+    if (platform === 'web') buildWeb(project, output, flags);
+    else runExpo(project, ['export', '--platform', platform, '--output-dir', output, ...flags]);
     return readdirSync(output, { recursive: true, encoding: 'utf8' })
       .filter((file) => file.endsWith('.map'))
       .flatMap((file) => JSON.parse(readFileSync(path.join(output, file), 'utf8')).sources);

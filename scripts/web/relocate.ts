@@ -17,6 +17,7 @@ const FIND_BASE_PATH = String.raw`
 function relocateScript(code: string, isWorker: boolean): string {
   const toSite = path.posix.relative(SCRIPTS_FOLDER, '.');
   const relocated = code
+    .replace(`sourceMappingURL=${BASE_PLACEHOLDER}`, `sourceMappingURL=${toSite}`)
     .replaceAll(String.raw`\"${BASE_PLACEHOLDER}\"`, String.raw`\"\"`)
     .replace(new RegExp(`"${BASE_PLACEHOLDER}([^"]*)"`, 'g'), (_, rest: string) =>
       isWorker ? `"${toSite}${rest}"` : `(window.basePath+"${rest}")`,
