@@ -11,15 +11,18 @@ import { useLock } from '@/services/runtime/useLock';
 
 import { Channels } from './channels/Channels';
 import { LiveActionSheet, type LiveAction } from './live/LiveActionSheet';
+import { PanelCard } from './PanelCard';
 import { PanelFrame } from './PanelFrame';
 import { PanelHeader } from './PanelHeader';
 import { PanelLinks } from './PanelLinks';
-import { Observations } from './runner/Observations';
+import { ClickerSwitch } from './runner/ClickerSwitch';
+import { MarkMoment } from './runner/MarkMoment';
+import { ObservedChecks } from './runner/ObservedChecks';
 import { Runner } from './runner/Runner';
 import { UnitControls } from './unit/UnitControls';
 
 /** From this width the scenario stands beside the pump's controls. */
-const SIDE_BY_SIDE = 1080;
+const SIDE_BY_SIDE = 1020;
 
 export function InstructorPanel(): ReactElement {
   const title = useTranslator(accessMessages)('instructorPanel');
@@ -32,20 +35,35 @@ export function InstructorPanel(): ReactElement {
   return (
     <>
       <PanelFrame title={title} onClose={close}>
-        <PanelHeader title={title} onClose={close} />
+        <PanelHeader title={title} onClose={close}>
+          {isTablet && <ClickerSwitch />}
+        </PanelHeader>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           <StorageBanner />
           <PinClearedBanner />
           <View style={[styles.stack, isSideBySide && styles.row]}>
             <View style={[styles.stack, isSideBySide && styles.side, inHalves && styles.row]}>
-              <Runner style={inHalves && styles.share} />
-              <Observations style={inHalves && styles.share} />
+              <PanelCard style={inHalves && styles.share}>
+                <Runner />
+                <MarkMoment />
+              </PanelCard>
+              {isTablet && <ObservedChecks style={inHalves && styles.share} />}
             </View>
             <View style={[styles.stack, isSideBySide && styles.share]}>
-              <UnitControls onAction={setAction} />
+              {isTablet && <UnitControls onAction={setAction} />}
               <Channels onAction={setAction} />
             </View>
           </View>
+          {/* A phone scrolls, so the channels come straight after the runner. */}
+          {!isTablet && (
+            <>
+              <UnitControls onAction={setAction} />
+              <ObservedChecks />
+              <PanelCard>
+                <ClickerSwitch />
+              </PanelCard>
+            </>
+          )}
         </ScrollView>
         <PanelLinks />
       </PanelFrame>

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useWideLayout } from '@/components/page/useWideLayout';
@@ -14,9 +14,10 @@ import { panelMessages } from '@/services/i18n/messages/panel';
 interface PanelHeaderProps {
   title: string;
   onClose: () => void;
+  children: ReactNode;
 }
 
-export function PanelHeader({ title, onClose }: PanelHeaderProps): ReactElement {
+export function PanelHeader({ title, onClose, children }: PanelHeaderProps): ReactElement {
   const t = useTranslator(panelMessages);
   const common = useTranslator(commonMessages);
   const isTablet = useWideLayout();
@@ -25,6 +26,7 @@ export function PanelHeader({ title, onClose }: PanelHeaderProps): ReactElement 
       <Text variant="heading" aria-level={1} style={styles.title}>
         {title}
       </Text>
+      {children}
       <Button
         variant="primary"
         icon={Lock}
@@ -39,6 +41,7 @@ export function PanelHeader({ title, onClose }: PanelHeaderProps): ReactElement 
 
 const styles = StyleSheet.create({
   header: {
+    columnGap: space.lg,
     paddingVertical: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.sm,

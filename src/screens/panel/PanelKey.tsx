@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 2,
+    padding: 1,
     borderRadius: radius.sm,
   },
   outlined: { backgroundColor: colors.body, borderColor: colors.edge, borderWidth: 1 },

@@ -6,7 +6,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/form/SearchField';
 import { InstructorPage } from '@/components/page/InstructorPage';
-import { space } from '@/components/theme';
+import { colors, space } from '@/components/theme';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -91,6 +91,7 @@ export function ScenariosScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         aria-busy={status === 'loading'}
         testID="scenario-list"
+        style={styles.list}
         contentContainerStyle={styles.column}
       />
     </InstructorPage>
@@ -98,8 +99,15 @@ export function ScenariosScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  list: { backgroundColor: colors.surface },
   column: { width: '100%', maxWidth: 900, alignSelf: 'center', paddingBottom: space.xxl },
   header: { gap: space.sm, padding: space.lg, paddingBottom: 0 },
   search: { flexGrow: 1, flexBasis: 160 },
-  heading: { padding: space.lg, paddingBottom: space.sm },
+  heading: {
+    padding: space.lg,
+    paddingTop: space.xl,
+    paddingBottom: space.sm,
+    borderBottomColor: colors.edge,
+    borderBottomWidth: 1,
+  },
 });

@@ -1,6 +1,5 @@
 import { roundDose } from '@/services/clinical/dose';
 import type { DrugLabel } from '@/services/clinical/label';
-import type { Mismatch } from '@/services/pump/mismatch';
 import type { Prescription } from '@/services/pump/orderSchema';
 import { deliveredDose, prescriptionFor } from '@/services/pump/orders';
 import type { PumpState } from '@/services/pump/pumpState';
@@ -29,7 +28,6 @@ export interface ChannelNow {
   delivered: Prescription | null;
   /** Null with no order. */
   standing: Standing | null;
-  mismatches: Mismatch[];
 }
 
 function standingAt(share: number): Standing {
@@ -40,10 +38,10 @@ function standingAt(share: number): Standing {
 export function channelNow(pump: PumpState, slot: Slot): ChannelNow {
   const { orders, patient } = pump.bedside;
   const reading = readChannel(pump, slot);
-  const { flowMlH, mismatches } = reading;
+  const { flowMlH } = reading;
   const label = flowingLabel(reading);
   const ordered = prescriptionFor(orders, slot, roleOf(reading) ?? believedSegment(reading));
-  const now = { ordered, label, flowMlH, mismatches, delivered: null };
+  const now = { ordered, label, flowMlH, delivered: null };
   if (!ordered) return { ...now, standing: null };
   if (flowMlH === 0) return { ...now, standing: 'none' };
 

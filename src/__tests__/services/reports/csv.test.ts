@@ -3,7 +3,6 @@ import Papa from 'papaparse';
 
 import { csvFile, csvRows, unguardedText } from '@/services/reports/csv';
 
-const SEEDED = { seed: 20270108, numRuns: 300 };
 const decimalMarks = fc.constantFrom('.', ',');
 const typedText = fc.string({ unit: fc.constantFrom(...'=+-@\'",; \t\r\nañ1') });
 
@@ -43,7 +42,6 @@ test('no typed text reads as a formula, and all of it can be read back', () => {
       expect(cells.flat().filter((cell) => /^\s*[=+\-@]/.test(cell))).toEqual([]);
       expect(cells.map((row) => row.map(unguardedText))).toEqual(rows);
     }),
-    SEEDED,
   );
 });
 
@@ -55,6 +53,5 @@ test('a file is the same however it is cut into chunks', () => {
         csvFile([...first, ...rest], decimalMark),
       );
     }),
-    SEEDED,
   );
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { panelMessages } from '@/services/i18n/messages/panel';
@@ -25,16 +26,18 @@ interface ChannelCardProps {
 }
 
 function AttachButtons({ slot }: { slot: Slot }): ReactElement[] {
+  const term = useTranslator(clinicalMessages);
   const t = useTranslator(panelMessages);
   const send = useCommand();
   return MODULE_TYPES.map((moduleType) => (
     <Button
       key={moduleType}
       icon={Plus}
-      label={t(`attach.${moduleType}`)}
+      label={term(`moduleType.${moduleType}`)}
       accessibilityLabel={t('onChannel', { action: t(`attach.${moduleType}`), slot })}
       onPress={() => send({ type: 'attach', slot, moduleType })}
       testID={`attach-${slot}-${moduleType}`}
+      style={styles.attach}
     />
   ));
 }
@@ -52,7 +55,9 @@ export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactE
           <ChannelKeys slot={slot} onAction={onAction} />
         </>
       ) : (
-        <AttachButtons slot={slot} />
+        <Row>
+          <AttachButtons slot={slot} />
+        </Row>
       )}
       <ActiveAlarms slot={slot} />
       {isAttached && <HiddenFaults slot={slot} />}
@@ -61,5 +66,6 @@ export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  attach: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 6, paddingVertical: 2 },
   card: { gap: 6, padding: 6 },
 });

@@ -4,7 +4,8 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { space } from '@/components/theme';
+import { colors, space } from '@/components/theme';
+import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { panelMessages } from '@/services/i18n/messages/panel';
@@ -18,7 +19,7 @@ import type { LiveAction } from '../live/LiveActionSheet';
 import { PanelKey } from '../PanelKey';
 import { useCommand } from '../useCommand';
 
-const ALARM_KEY_WIDTH = 78;
+const ALARM_KEY_WIDTH = 75;
 
 interface ChannelKeysProps {
   slot: Slot;
@@ -27,7 +28,9 @@ interface ChannelKeysProps {
 
 function AlarmKey({ slot, kind }: { slot: Slot; kind: InjectableAlarm }): ReactElement {
   const t = useTranslator(panelMessages);
-  const alarm = useTranslator(clinicalMessages)(`alarm.${kind}`);
+  const term = useTranslator(clinicalMessages);
+  const isLong = kind === 'nearEnd' || kind === 'moduleDetached';
+  const alarm = isLong ? t(`short.${kind}`) : term(`alarm.${kind}`);
   const send = useCommand();
   const isActive = usePump((pump) => hasAlarm(pump, slot, kind));
   const { fontScale } = useWindowDimensions();
@@ -54,6 +57,9 @@ export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement 
 
   return (
     <>
+      <Text variant="small" tone="quiet" style={styles.caption}>
+        {t('injectAlarm')}
+      </Text>
       <View style={styles.keys}>
         {INJECTABLE_ALARMS.map((kind) => (
           <AlarmKey key={kind} slot={slot} kind={kind} />
@@ -75,5 +81,6 @@ export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  caption: { paddingTop: space.xs, paddingLeft: 2, borderTopColor: colors.line, borderTopWidth: 1 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -31,6 +31,11 @@ function flowInWords({ delivered, label, flowMlH }: ChannelNow, locale: Locale):
   return `${labelInWords(label, locale)} · ${formatter(locale).quantity(flowMlH, 'mL/h')}`;
 }
 
+/** A narrow card must not break a line between a figure and its unit. */
+function unitsKept(words: string): string {
+  return words.replace(/(\d) /g, '$1\u00a0');
+}
+
 /** Ordered against delivered, which the learner never sees. */
 export function ChannelTruth({ slot }: { slot: Slot }): ReactElement {
   const t = useTranslator(panelMessages);
@@ -48,11 +53,15 @@ export function ChannelTruth({ slot }: { slot: Slot }): ReactElement {
       <Text variant="small" tone="quiet">
         {t('ordered')}
       </Text>
-      <Text variant="caption">{ordered ? prescriptionInWords(ordered, locale) : t('nothing')}</Text>
+      <Text variant="caption">
+        {ordered ? unitsKept(prescriptionInWords(ordered, locale)) : t('noOrder')}
+      </Text>
       <Text variant="small" tone={tone} style={styles.second}>
         {t(`delivered.${standing ?? 'none'}`)}
       </Text>
-      <Text variant="caption">{flowMlH > 0 ? flowInWords(now, locale) : t('nothing')}</Text>
+      <Text variant="caption">
+        {flowMlH > 0 ? unitsKept(flowInWords(now, locale)) : t('nothing')}
+      </Text>
     </View>
   );
 }

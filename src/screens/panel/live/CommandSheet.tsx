@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
+import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
+import { useDiscardQuestion } from '@/components/overlay/useDiscardQuestion';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import type { InstructorCommand } from '@/services/pump/commands';
@@ -14,6 +16,8 @@ interface CommandSheetProps {
   confirmation: string;
   /** Null while the form has a fault. */
   command: InstructorCommand | null;
+  /** Then a stray tap outside the sheet asks before it closes. */
+  isChanged: boolean;
   onClose: () => void;
   /** The fields, which show their faults only after a first try. */
   children: (wasTried: boolean) => ReactNode;
@@ -25,12 +29,16 @@ export function CommandSheet({
   submitLabel,
   confirmation,
   command,
+  isChanged,
   onClose,
   children,
 }: CommandSheetProps): ReactElement {
   const t = useTranslator(commonMessages);
   const send = useCommand();
   const [wasTried, setWasTried] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const discardQuestion = useDiscardQuestion();
+  const answer = (discards: boolean): void => (discards ? onClose() : setIsLeaving(false));
   const submit = (): void => {
     if (!command) return setWasTried(true);
     onClose();
@@ -41,13 +49,14 @@ export function CommandSheet({
     <Sheet
       title={title}
       maxWidth={560}
-      onClose={onClose}
+      onClose={isChanged ? () => setIsLeaving(true) : onClose}
       actions={[
         { label: t('cancel'), onPress: onClose },
         { label: submitLabel, variant: 'primary', onPress: submit },
       ]}
     >
       {children(wasTried)}
+      {isLeaving && <ConfirmDialog {...discardQuestion} onAnswer={answer} />}
     </Sheet>
   );
 }

@@ -21,6 +21,7 @@ export function CueSheet({ onClose }: { onClose: () => void }): ReactElement {
       submitLabel={t('showCue')}
       confirmation={t('cueShown')}
       command={hasText(text) ? { type: 'showCue', text } : null}
+      isChanged={hasText(text)}
       onClose={onClose}
     >
       {(wasTried) => (

@@ -27,6 +27,7 @@ export function HangSheet({ slot, onClose }: { slot: Slot; onClose: () => void }
       submitLabel={t('hang')}
       confirmation={t('hung', { slot })}
       command={container && { type: 'hang', slot, hook, container }}
+      isChanged={draft.drugId !== null || draft.volumeMl !== null}
       onClose={onClose}
     >
       {(wasTried) => (

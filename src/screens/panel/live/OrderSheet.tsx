@@ -9,6 +9,7 @@ import type { Module } from '@/services/pump/module';
 import { attachedModules } from '@/services/pump/pumpState';
 import { usePumpDrugs, useRuntime } from '@/services/runtime/hooks';
 import { newOrder, readOrder } from '@/services/scenario/authoring/orderDraft';
+import { hasText } from '@/utils/bilingual';
 
 import { CommandSheet } from './CommandSheet';
 
@@ -34,6 +35,7 @@ export function OrderSheet({ onClose }: { onClose: () => void }): ReactElement {
       submitLabel={t('giveOrder')}
       confirmation={t('orderGiven')}
       command={order && { type: 'giveOrder', order }}
+      isChanged={draft.prescription !== null || hasText(draft.text)}
       onClose={onClose}
     >
       {(wasTried) => (

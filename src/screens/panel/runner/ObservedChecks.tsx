@@ -1,5 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RatingButtons } from '@/components/form/RatingButtons';
 import { space } from '@/components/theme';
@@ -12,6 +12,7 @@ import { useHistory } from '@/services/runtime/useHistory';
 import { useStored } from '@/services/runtime/useStored';
 import type { Check } from '@/services/scenario/checkSchema';
 
+import { PanelCard } from '../PanelCard';
 import { useCommand } from '../useCommand';
 
 type ObservedCheck = Extract<Check, { kind: 'observed' }>;
@@ -49,10 +50,15 @@ function CheckList({ checks }: { checks: ObservedCheck[] }): ReactElement {
   );
 }
 
-export function ObservedChecks(): ReactElement | null {
+export function ObservedChecks({ style }: Pick<ViewProps, 'style'>): ReactElement | null {
   const checks = useSession(({ run }) => run?.scenario.checks);
   const observed = checks?.filter((check) => check.kind === 'observed') ?? [];
-  return observed.length > 0 ? <CheckList checks={observed} /> : null;
+  if (observed.length === 0) return null;
+  return (
+    <PanelCard style={style}>
+      <CheckList checks={observed} />
+    </PanelCard>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/components/theme';
 import { Badge } from '@/components/ui/Badge';
@@ -14,7 +14,6 @@ import { MS_PER_SECOND } from '@/services/pump/clock';
 import type { ScenarioRun } from '@/services/scenario/runner';
 import { useLive } from '@/services/runtime/hooks';
 
-import { PanelCard } from '../PanelCard';
 import { RunnerButtons } from './RunnerButtons';
 import { CurrentStep, NextStep } from './Steps';
 
@@ -58,21 +57,16 @@ function RunTitle({ run }: { run: ScenarioRun }): ReactElement {
   );
 }
 
-export function Runner({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
+export function Runner(): ReactElement {
   const run = useLive(({ state, practiceEvents }) => (practiceEvents ? null : state.run));
+  if (!run) return <NoScenario />;
   return (
-    <PanelCard style={style}>
-      {run ? (
-        <>
-          <RunTitle run={run} />
-          <RunnerButtons run={run} />
-          <CurrentStep run={run} />
-          <NextStep run={run} />
-        </>
-      ) : (
-        <NoScenario />
-      )}
-    </PanelCard>
+    <>
+      <RunTitle run={run} />
+      <RunnerButtons run={run} />
+      <CurrentStep run={run} />
+      <NextStep run={run} />
+    </>
   );
 }
 

@@ -92,7 +92,8 @@ export function BatteryLevel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 3, flexBasis: 240 },
+  // It alone gives way when a battery alarm appears beside it.
+  field: { flexGrow: 1000, flexBasis: 220 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   slider: { flex: 1 },
 });

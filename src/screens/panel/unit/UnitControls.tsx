@@ -72,36 +72,40 @@ export function UnitControls({ onAction }: UnitControlsProps): ReactElement {
           style={styles.grow}
         />
         <BatteryLevel />
+        <ActiveAlarms slot={null} />
       </Row>
       <Row>
         <Button
           icon={ClipboardPlus}
           label={t('newOrder')}
           onPress={() => onAction({ kind: 'order' })}
+          style={styles.action}
         />
         <Button
           icon={MessageSquareText}
           label={t('learnerCue')}
           onPress={() => onAction({ kind: 'cue' })}
+          style={styles.action}
         />
         <Button
           icon={UserPlus}
           label={t('newPatient')}
           onPress={startNewPatient}
           testID="new-patient"
+          style={styles.action}
         />
         <Chip
           label={term('fault.deadOutlet')}
           selected={isOutletDead}
           onPress={() => send(isOutletDead ? RESTORE_OUTLET : CUT_OUTLET)}
         />
-        <ActiveAlarms slot={null} />
       </Row>
     </PanelCard>
   );
 }
 
 const styles = StyleSheet.create({
-  settings: { alignItems: 'flex-start', columnGap: space.lg },
+  settings: { alignItems: 'stretch', columnGap: space.md },
   grow: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: space.sm },
 });
