@@ -30,8 +30,6 @@ export const transferMessages = defineMessages({
     exportBackup: 'Export backup',
     restoreBackup: 'Restore a backup',
     writing: 'Writing the file…',
-    fileKept: 'Sharing is not available. The file is kept at %{path}',
-    exportFailed: 'Could not write the file — try again',
     pickFailed: 'Could not open the file picker — try again',
     readFailed: 'Could not read what is stored.',
     leftOut: {
@@ -73,8 +71,6 @@ export const transferMessages = defineMessages({
     exportBackup: 'Exportar copia',
     restoreBackup: 'Restaurar una copia',
     writing: 'Escribiendo el archivo…',
-    fileKept: 'No se puede compartir. El archivo queda en %{path}',
-    exportFailed: 'No se pudo escribir el archivo — inténtelo de nuevo',
     pickFailed: 'No se pudo abrir el selector de archivos — inténtelo de nuevo',
     readFailed: 'No se pudieron leer los datos guardados.',
     leftOut: {

@@ -2,7 +2,7 @@ import type { Locale } from '@/services/i18n/locale';
 import { transferMessages } from '@/services/i18n/messages/transfer';
 import { isoDateText } from '@/services/i18n/timeFormat';
 import { translator } from '@/services/i18n/translator';
-import type { OutgoingFile, ShareResult } from '@/services/ports';
+import type { OutgoingFile } from '@/services/ports';
 import { sessionHeaderSchema } from '@/services/records/sessionSchema';
 import { preferencesSchema } from '@/services/records/settingsSchema';
 import { CSV_MIME_TYPE } from '@/services/reports/csv';
@@ -21,8 +21,11 @@ export type ExportRequest =
   | { kind: 'template' | 'library' | 'backup' }
   | { kind: 'pack'; withLibrary: boolean; scenarioIds: ReadonlySet<string> };
 
-/** `unreadable` counts the stored records that could not be read, and so are not in the file. */
-export type ExportResult = ShareResult & { unreadable: number };
+export interface Export {
+  file: OutgoingFile;
+  /** Once the file is written: how many stored records could not be read, and so are not in it. */
+  countLeftOut(): number;
+}
 
 interface Job {
   runtime: Runtime;
@@ -102,14 +105,14 @@ async function contentOf(
   }
 }
 
-/** Writes a file and hands it to the share sheet, or downloads it. */
-export async function exportFile(
+/** A long file is written as the share sheet or the download takes its chunks. */
+export async function prepareExport(
   runtime: Runtime,
   request: ExportRequest,
   locale: Locale,
   onProgress: OnProgress,
-): Promise<ExportResult> {
-  const { clock, files } = runtime.services;
+): Promise<Export> {
+  const { clock } = runtime.services;
   let unreadable = 0;
   const leftOut = (count: number): void => void (unreadable += count);
   const job = { runtime, pace: createPace(clock, onProgress), leftOut };
@@ -117,10 +120,6 @@ export async function exportFile(
   const word = translator(transferMessages, locale)(`fileName.${request.kind}`);
   const date = request.kind === 'template' ? '' : `-${isoDateText(clock.wallMs())}`;
   const name = `infudojo-${word}${date}.${extension}`;
-  const result = await files.share({
-    name,
-    mimeType,
-    content: await contentOf(job, request, locale),
-  });
-  return { ...result, unreadable };
+  const content = await contentOf(job, request, locale);
+  return { file: { name, mimeType, content }, countLeftOut: () => unreadable };
 }

@@ -119,6 +119,14 @@ function agrees(content: Content, main: Content, volumeMl: number): boolean {
   return Math.abs(roundSignificant(stated, 6) / amountIn(volumeMl, main) - 1) <= ROUNDING_TOLERANCE;
 }
 
+function diluentAt(source: RowSource): number | null {
+  const column = source.taken.diluent;
+  const quantity = quantityAt(source, 'diluent');
+  if (!column || !quantity) return null;
+  const unit = agreedUnit(quantity.unit, unitAt(source, 'diluentUnit'), column);
+  return millilitres({ value: quantity.value, unit }, column);
+}
+
 export function readBag(source: RowSource): Bag {
   const fields = ['amount', 'diluent', source.taken.amount ? 'amount' : 'concentration'] as const;
   if (fields.some((field) => TYPED_AT_BEDSIDE.test(textAt(source, field)))) {
@@ -126,10 +134,11 @@ export function readBag(source: RowSource): Bag {
   }
   const contents = contentsOf(source);
   const [main] = contents;
-  const column = source.taken.diluent;
-  const diluent = quantityAt(source, 'diluent');
+  const namesDrugUnit = !main && (unitAt(source, 'amountUnit')?.name ?? 'mL') !== 'mL';
+  if (namesDrugUnit) throw new RowFault('noAmount');
+
   const inContent = contents.find(({ volumeMl }) => volumeMl !== null)?.volumeMl;
-  const volumeMl = column && diluent ? millilitres(diluent, column) : (inContent ?? null);
+  const volumeMl = diluentAt(source) ?? inContent ?? null;
   if (volumeMl === null && !main?.perMl) throw new RowFault('noVolume');
 
   const diluentMl = volumeMl ?? 1;

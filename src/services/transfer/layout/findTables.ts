@@ -1,7 +1,7 @@
 import { cellText, rowTexts, type Cell, type Sheet } from '../sheets/sheet';
 import type { Layout } from './fields';
 import { headerMeaning } from './headerMeaning';
-import { anyHeaderAt, headerAt, type Header } from './headerRows';
+import { anyHeaderAt, hasFigure, headerAt, type Header } from './headerRows';
 import { layoutKey, matchColumns } from './matchColumns';
 
 export interface TableRow {
@@ -48,7 +48,7 @@ function fewTexts(cells: Cell[]): string[] | null {
   for (const cell of cells) {
     const text = cellText(cell);
     if (text && !texts.includes(text) && texts.push(text) > 2) {
-      return texts[0]?.includes(':') ? rowTexts(cells) : null;
+      return texts[0]?.includes(':') && !hasFigure(cells) ? rowTexts(cells) : null;
     }
   }
   return texts;

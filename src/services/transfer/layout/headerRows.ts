@@ -6,6 +6,7 @@ import { isHeaderText, readHeader, type Concept } from './headerWords';
 const MAX_HEADER_ROWS = 3;
 const MAX_COLUMNS = 256;
 const FEWEST_KNOWN_HEADERS = 3;
+const MOST_WORDS_OF_GROUP = 5;
 const GROUP_WORDS: Concept[] = [
   'dose',
   'rate',
@@ -52,7 +53,8 @@ function isHeaderRow(cells: Cell[], isFirst: boolean): boolean {
   const [lone] = texts;
   if (texts.length > 1) return known.length > 1 || texts.some(namesGroup);
   if (!lone || !namesGroup(lone)) return false;
-  return isHeaderText(lone) || cells.findIndex((cell) => cellText(cell) !== '') > 1;
+  const isIndented = cells.findIndex((cell) => cellText(cell) !== '') > 1;
+  return isHeaderText(lone) || (isIndented && lone.split(/\s+/).length <= MOST_WORDS_OF_GROUP);
 }
 
 function isEntryWithoutFigures(texts: string[]): boolean {

@@ -25,13 +25,16 @@ function limitColumns(columns: Column[]): LimitColumn[] {
     return meaning.kind === 'limit' ? [{ ...meaning, column }] : [];
   });
   const subjects = new Set(limits.map(({ named }) => named));
+  const ofBolus = limits.flatMap(({ named, candidates }) => (named === 'bolus' ? candidates : []));
 
   return limits.flatMap((limit) => {
     // "Rate" limits are the dose's only where the table has no others.
     if (limit.named === 'rate' && subjects.has('dose')) return [];
     if (limit.named === 'rate' && subjects.has(null)) return [{ ...limit, certain: false }];
-    if (limit.named === null && !subjects.has('bolus') && followsOtherDose(limit.column, columns)) {
-      return [{ ...limit, certain: false, candidates: withBolusTwins(limit.candidates) }];
+    const candidates = withBolusTwins(limit.candidates);
+    const mayBeBolus = limit.named === null && !candidates.some((field) => ofBolus.includes(field));
+    if (mayBeBolus && followsOtherDose(limit.column, columns)) {
+      return [{ ...limit, certain: false, candidates }];
     }
     return [limit];
   });
