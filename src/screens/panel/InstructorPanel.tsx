@@ -38,7 +38,11 @@ export function InstructorPanel(): ReactElement {
         <PanelHeader title={title} onClose={close}>
           {isTablet && <ClickerSwitch />}
         </PanelHeader>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          testID="panel-body"
+          contentContainerStyle={styles.body}
+        >
           <StorageBanner />
           <PinClearedBanner />
           <View style={[styles.stack, isSideBySide && styles.row]}>

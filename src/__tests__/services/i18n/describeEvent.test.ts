@@ -8,7 +8,7 @@ import { simulate } from '../../support/simulation';
 
 const US = { language: 'en', decimalMark: '.' };
 const SPAIN = { language: 'es', decimalMark: ',' };
-const norepinephrine = libraryDrug('undefined');
+const norepinephrine = libraryDrug('ICU:norepinephrine-4mg');
 const onNorepinephrine = () => running({ drug: norepinephrine, weightKg: 80, dose: 0.1 });
 
 const lastLogged = (bedside, code, locale = US) =>

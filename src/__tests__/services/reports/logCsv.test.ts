@@ -9,7 +9,7 @@ const US = { language: 'en', decimalMark: '.' };
 const SPAIN = { language: 'es', decimalMark: ',' };
 const startedAt = new Date(2027, 0, 7, 10, 20, 5).getTime();
 
-const bedside = running({ drug: libraryDrug('undefined'), weightKg: 80, dose: 0.1 })
+const bedside = running({ drug: libraryDrug('ICU:norepinephrine-4mg'), weightKg: 80, dose: 0.1 })
   .wait(90_500)
   .titrate('A', 0.15);
 const { events } = storedSession('lesson', bedside.events, { startedAt });

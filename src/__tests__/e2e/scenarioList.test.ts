@@ -1,0 +1,27 @@
+import { openPump } from './support/app';
+import { axeViolations } from './support/look';
+import { openPanel } from './support/panel';
+import { tap, tapLabel } from './support/touch';
+
+test('a duplicate outlives a restart, runs in one tap, and can be deleted', async () => {
+  const page = await openPump();
+  await openPanel(page);
+  await tap(page, 'open-scenarios');
+  await tapLabel(page, 'Duplicate: Air in line');
+  await page.waitForURL(/editor/);
+  await page.reload();
+
+  await openPanel(page);
+  await tap(page, 'open-scenarios');
+  await page.getByTestId('run-scenario-15').waitFor();
+  expect(await axeViolations(page)).toEqual([]);
+  await tap(page, 'run-scenario-15');
+  expect(await page.getByTestId('module-A-rate').innerText()).toContain('100');
+  expect(await page.getByTestId('instructor-panel').count()).toBe(0);
+
+  expect(await (await openPanel(page)).innerText()).toContain('Air in line (copy)');
+  await tap(page, 'open-scenarios');
+  await tapLabel(page, 'Delete: Air in line (copy)');
+  await tapLabel(page, 'Delete');
+  await page.getByText('No saved scenarios — create one.').waitFor();
+});
