@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -70,15 +70,28 @@ export function Dialog({
             </View>
             {children}
           </View>
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={onClose}
-            style={StyleSheet.absoluteFill}
-          />
+          <Outside onTap={onClose} />
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** A tap must also begin here: a browser sends a click when the long press that opened a dialog ends. */
+function Outside({ onTap }: { onTap: () => void }): ReactElement {
+  const began = useRef(false);
+  const begin = (): void => {
+    began.current = true;
+  };
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPointerDown={begin}
+      onPressIn={begin}
+      onPress={() => began.current && onTap()}
+      style={StyleSheet.absoluteFill}
+    />
   );
 }
 

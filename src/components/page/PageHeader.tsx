@@ -44,7 +44,7 @@ export function PageHeader({ title, action, extraActions, onBack }: PageHeaderPr
         {!isWide && toPump}
       </Row>
       <Row style={isWide ? styles.wideTitleLine : styles.titleLine}>
-        <Text variant="title" style={styles.title}>
+        <Text variant="title" style={[styles.title, !isWide && styles.narrowTitle]}>
           {title}
         </Text>
         {extraActions}
@@ -63,8 +63,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   wideHeader: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingTop: space.sm },
-  ways: { justifyContent: 'space-between', gap: 0, paddingHorizontal: 2 },
+  ways: { justifyContent: 'space-between', gap: 0, paddingHorizontal: space.xs },
   titleLine: { paddingHorizontal: space.lg },
   wideTitleLine: { flex: 1, justifyContent: 'flex-end', paddingRight: space.lg },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexBasis: 140 },
+  narrowTitle: { fontSize: 20 },
 });

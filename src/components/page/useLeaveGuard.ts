@@ -66,6 +66,8 @@ export function useLeaveGuard(
   useEffect(() => askBeforeLeaving(confirmLeave), [askBeforeLeaving, confirmLeave]);
   useAskBeforeUnload(changed && !survivesReload);
   usePreventRemove(changed, async ({ data }) => {
+    // The browser's Back has already changed the address, which the router does not put right.
+    if (Platform.OS === 'web' && data.action.type === 'RESET') window.history.forward();
     if (await confirmLeave()) navigation.dispatch(data.action);
   });
 

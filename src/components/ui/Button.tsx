@@ -64,6 +64,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: pressed ? look.pressed : look.ground, borderColor: look.edge },
+        look.ground === CLEAR && styles.bare,
         disabled && styles.disabled,
         style,
       ]}
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  bare: { paddingHorizontal: 10, gap: 6 },
   label: { fontSize: 15, textAlign: 'center' },
   disabled: { opacity: 0.45 },
 });

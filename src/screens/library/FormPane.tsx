@@ -2,14 +2,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PageScroll } from '@/components/page/PageScroll';
 import { colors, space } from '@/components/theme';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
@@ -100,9 +100,11 @@ export function FormPane<Values extends FieldValues>({
         </Section>
         {children}
       </PageScroll>
-      <View style={styles.footer}>
+      <Row style={styles.footer}>
         {(isFaulty || writeFailed) && (
-          <Banner tone="danger" message={isFaulty ? t('notSaved') : common('saveFailed')} />
+          <Text variant="label" tone="danger" role="alert" style={styles.outcome}>
+            {isFaulty ? t('notSaved') : common('saveFailed')}
+          </Text>
         )}
         <Row style={styles.buttons}>
           <Button label={common('cancel')} onPress={onCancel} />
@@ -114,7 +116,7 @@ export function FormPane<Values extends FieldValues>({
             style={styles.save}
           />
         </Row>
-      </View>
+      </Row>
     </FormProvider>
   );
 }
@@ -122,13 +124,14 @@ export function FormPane<Values extends FieldValues>({
 const styles = StyleSheet.create({
   actions: { flexShrink: 1, gap: 0 },
   footer: {
-    gap: space.sm,
+    justifyContent: 'flex-end',
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     backgroundColor: colors.surface,
     borderTopColor: colors.line,
     borderTopWidth: 1,
   },
-  buttons: { justifyContent: 'flex-end' },
+  outcome: { flexGrow: 1, flexBasis: 240 },
+  buttons: { flexShrink: 1, justifyContent: 'flex-end' },
   save: { minWidth: 120 },
 });

@@ -1,9 +1,11 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useConfirm } from '@/components/overlay/ConfirmProvider';
 import { showNotice } from '@/components/overlay/notices';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Row';
 import { LibraryFileActions } from '@/screens/import/LibraryFileActions';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
@@ -30,9 +32,13 @@ export function LibraryActions(): ReactElement {
   };
 
   return (
-    <>
+    <Row style={styles.actions}>
       <LibraryFileActions />
       <Button variant="quiet" icon={RotateCcw} label={t('restore')} onPress={restore} />
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: 0 },
+});

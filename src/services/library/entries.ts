@@ -1,10 +1,8 @@
 import type { BolusRule, CareArea, Drug } from '@/services/clinical/drugSchema';
-import { isSameConcentration, isSameDrug } from '@/services/clinical/label';
 import { NO_LIMITS } from '@/services/clinical/limits';
 import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
+import { entryKeys, indexBy, nameKeys } from '@/services/transfer/merge/identity';
 import { NO_TEXT } from '@/utils/bilingual';
-
-import { isComplete } from './limitFigures';
 
 /** A form's starting point. It cannot be saved until it has a name and a strength. */
 export function blankDrug(id: string, careAreaId: string): Drug {
@@ -37,20 +35,19 @@ export function blankCareArea(id: string): CareArea {
   };
 }
 
-/** Whether the pump's list would hold two rows that a learner cannot tell apart. */
+function hasTwin<Entry extends { id: string }>(
+  entry: Entry,
+  others: readonly Entry[],
+  keysOf: (entry: Entry) => string[],
+): boolean {
+  return indexBy(others, keysOf)(keysOf(entry)).some(({ id }) => id !== entry.id);
+}
+
+/** Twins are rows that neither a learner nor an import could tell apart. */
 export function hasTwinDrug(drug: Drug, library: readonly Drug[]): boolean {
-  if (!isComplete(drug)) return false;
-  return library.some(
-    (other) =>
-      other.id !== drug.id &&
-      other.careAreaId === drug.careAreaId &&
-      other.doseUnit === drug.doseUnit &&
-      other.diluentMl === drug.diluentMl &&
-      isSameDrug(other.name, drug.name) &&
-      isSameConcentration(other, drug),
-  );
+  return hasTwin(drug, library, entryKeys);
 }
 
 export function hasTwinCareArea(area: CareArea, areas: readonly CareArea[]): boolean {
-  return areas.some((other) => other.id !== area.id && isSameDrug(other.name, area.name));
+  return hasTwin(area, areas, ({ name }) => nameKeys(name));
 }

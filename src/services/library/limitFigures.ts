@@ -44,11 +44,7 @@ export function isPositive(value: number | null): value is number {
   return value !== null && value > 0;
 }
 
-export function isComplete({
-  concentrationAmount,
-  concentrationUnit,
-  diluentMl,
-}: Strength): boolean {
+function isComplete({ concentrationAmount, concentrationUnit, diluentMl }: Strength): boolean {
   return isPositive(diluentMl) && (concentrationUnit === null || isPositive(concentrationAmount));
 }
 
