@@ -7,14 +7,18 @@ export interface SqlDriver {
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
 }
 
+export async function rollBack(db: SqlDriver): Promise<void> {
+  // After some failures, such as a full disk, SQLite has rolled back already and says so.
+  await db.execAsync('ROLLBACK').catch(() => undefined);
+}
+
 export async function inTransaction(db: SqlDriver, task: () => Promise<void>): Promise<void> {
   try {
     await db.execAsync('BEGIN IMMEDIATE');
     await task();
     await db.execAsync('COMMIT');
   } catch (error) {
-    // After some failures, such as a full disk, SQLite has rolled back already and says so.
-    await db.execAsync('ROLLBACK').catch(() => undefined);
+    await rollBack(db);
     throw error;
   }
 }

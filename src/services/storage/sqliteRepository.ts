@@ -1,4 +1,4 @@
-import type { Repository } from '@/services/records/repository';
+import type { ChangeStream, Repository } from '@/services/records/repository';
 import { createQueue } from '@/utils/queue';
 
 import { DATABASE_VERSION, migrate, versionOf } from './migrations';
@@ -12,7 +12,7 @@ import {
   sessionsQuery,
   type Sql,
 } from './queries';
-import { inTransaction, type SqlDriver } from './sqlDriver';
+import { inTransaction, rollBack, type SqlDriver } from './sqlDriver';
 import { writeChanges } from './writeChanges';
 
 /**
@@ -20,6 +20,19 @@ import { writeChanges } from './writeChanges';
  * deleted sessions until it was next reset. `secure_delete` zeroes what is deleted.
  */
 const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;';
+
+async function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
+  let deletesHistory = false;
+  await inTransaction(db, async () => {
+    for await (const changes of stream) {
+      deletesHistory ||= Boolean(changes.deleteSessions?.length);
+      await writeChanges(db, changes);
+    }
+  });
+  // Zeroing misses the stray copies that SQLite leaves as it rebalances pages. The deletion stands
+  // even if there is no room to rebuild the file.
+  if (deletesHistory) await db.execAsync('VACUUM').catch(() => rollBack(db));
+}
 
 function createSqliteRepository(db: SqlDriver): Repository {
   // A query that slipped into an open transaction would read, or lose, what is not committed.
@@ -34,12 +47,7 @@ function createSqliteRepository(db: SqlDriver): Repository {
   }
 
   return {
-    commit: (stream) =>
-      inTurn(() =>
-        inTransaction(db, async () => {
-          for await (const changes of stream) await writeChanges(db, changes);
-        }),
-      ),
+    commit: (stream) => inTurn(() => commit(db, stream)),
     listCareAreas: () => all(['SELECT id, json FROM care_areas ORDER BY rowid']),
     listDrugs: (query) => all(drugsQuery(query)),
     async countDrugs(filter) {
