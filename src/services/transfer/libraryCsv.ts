@@ -4,6 +4,7 @@ import { columnMessages } from '@/services/i18n/messages/libraryColumns';
 import { plainNumber } from '@/services/i18n/numberFormat';
 import { csvFile, csvRows, type CsvCell } from '@/services/reports/csv';
 import { LANGUAGES, type Language } from '@/utils/bilingual';
+import { groupBy } from '@/utils/groupBy';
 import { readNumber, type DecimalMark } from '@/utils/readNumber';
 
 import { FURTHER_FIELDS, TEMPLATE_FIELDS, type Field, type Layout } from './layout/fields';
@@ -74,15 +75,8 @@ function drugCells(drug: Drug, language: Language, other: Language): Cells {
 
 /** Numbers the second and later entries that only their limits tell apart, by id. */
 function copyNumbers(drugs: readonly Drug[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  const numbers = new Map<string, number>();
-  for (const drug of drugs) {
-    const key = entryKeys(drug).join('\n');
-    const count = (counts.get(key) ?? 0) + 1;
-    counts.set(key, count);
-    if (count > 1) numbers.set(drug.id, count);
-  }
-  return numbers;
+  const twins = groupBy(drugs, entryKeys);
+  return new Map(twins.flatMap(([, ...later]) => later.map(({ id }, index) => [id, index + 2])));
 }
 
 /** The whole library, in chunks. A care area with no drugs has a row of its own. */
@@ -97,8 +91,8 @@ export async function* libraryCsv(
   if (copies.size > 0) fields.push('copy');
   const toRow = (cells: Cells): CsvCell[] =>
     fields.map((field) => unambiguous(cells[field], decimalMark));
-  const drugsIn = new Map<string, Drug[]>(careAreas.map(({ id }) => [id, []]));
-  for (const drug of drugs) drugsIn.get(drug.careAreaId)?.push(drug);
+  const groups = groupBy(drugs, ({ careAreaId }) => careAreaId);
+  const drugsIn = new Map(groups.map((group) => [group[0].careAreaId, group]));
 
   yield csvFile([headers(fields, language)], decimalMark);
   let written = 0;

@@ -96,6 +96,21 @@ test.each([
     ',,,Continuous and bolus dose limits for adults,,,\nDrug,Concentration,Dose unit,LHL,LSL,USL,UHL',
     'Pressor,4 mg/250 mL,mcg/kg/min,0.005,0.01,0.3,1',
   ],
+  [
+    'a line of remarks just above',
+    'Printed: Monday,Time: noon\nDrug,Concentration,Dose unit,LHL,LSL,USL,UHL',
+    'Pressor,4 mg/250 mL,mcg/kg/min,0.005,0.01,0.3,1',
+  ],
+  [
+    'dashes in its row of units',
+    'Drug,Amount,Diluent M L,Dose unit,LHL,LSL,USL,UHL\n-,mg,-,-,-,-,-,-',
+    'Pressor,4,250,mcg/kg/min,0.005,0.01,0.3,1',
+  ],
+  [
+    'its bolus limits first',
+    'Drug,Concentration,Dose unit,Bolus unit,Bolus soft max,LHL,LSL,USL,UHL',
+    'Pressor,4 mg/250 mL,mcg/kg/min,mcg,9,0.005,0.01,0.3,1',
+  ],
 ])('reads a table with %s', async (_what, header, row) => {
   expect(await previewOf(lines(header, row))).toMatchObject({ entries: [PRESSOR], skips: [] });
 });
@@ -133,6 +148,8 @@ describe('asks about a column', () => {
     ['with a note that may change its unit', 'Soft max,Hard max (per kg)', [4]],
     ['whose header another column has too', 'Soft max,Soft max', [3, 4]],
     ['that follows a bolus column', 'Bolus dose,Hard max', [4]],
+    ['that follows a bolus limit', 'Soft max,Bolus soft max,Hard max', [5]],
+    ['that is not said to be a minimum or a maximum', 'Soft limit,Hard stop', [3, 4]],
     ['of rate limits beside plain ones', 'Soft max,Rate hard max', [4]],
   ])('%s', async (_what, headers, asked) => {
     const preview = await previewOf(

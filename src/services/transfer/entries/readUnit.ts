@@ -22,7 +22,7 @@ export type Unit =
 
 const AMOUNTS = wordList<AmountUnit>({
   ng: 'ng nanog nanogram nanograms nanogramo nanogramos',
-  mcg: 'mcg mcgs mcgr ug \u00b5g \u03bcg \u00b5gr \u03bcgr microg microgram micrograms microgramo microgramos',
+  mcg: 'mcg mcgs mcgr ug \u03bcg \u03bcgr microg microgram micrograms microgramo microgramos',
   mg: 'mg mgs mgr milligram milligrams miligramo miligramos',
   g: 'g gm gr gram grams gramo gramos',
   milliunits: 'milliunit milliunits milliu miliunidad miliunidades miliu miliui',
@@ -47,7 +47,7 @@ function isMilliunits(written: string, time: TimeUnit | undefined): boolean {
 }
 
 function partsOf(written: string): string[] {
-  return foldText(written)
+  return foldText(written.normalize('NFKC'))
     .replace(/ (per|por) /g, '/')
     .replace(/\(s\)|[\s.]/g, '')
     .replace(/^(mill?i|micro)-/, '$1')

@@ -74,7 +74,8 @@ function limitMeaning(words: HeaderWords): HeaderMeaning {
   const stated = (['soft', 'hard'] as const).filter((kind) => concepts.has(kind));
   const kinds = stated.length === 1 ? stated : (['soft', 'hard'] as const);
   const isRange = concepts.has('min') === concepts.has('max');
-  if (isRange && (subject !== 'dose' || !words.understood)) return { kind: 'other' };
+  const isVague = !words.understood && stated.length === 0;
+  if (isRange && (subject !== 'dose' || isVague)) return { kind: 'other' };
   const side = concepts.has('min') ? 'Min' : 'Max';
   const candidates = kinds.map((kind): Field =>
     isRange ? `${kind}Range` : `${subject}.${kind}${side}`,

@@ -40,21 +40,21 @@ function bareUnit(text: string): string | null {
 }
 
 function namesGroup(text: string): boolean {
-  const { concepts } = readHeader(text);
-  return GROUP_WORDS.some((word) => concepts.has(word)) && !concepts.has('drug');
+  const { concepts } = readHeader(headerText(text));
+  const isRemark = text.includes(': ') || text.split(/\s+/).length > MOST_WORDS_OF_GROUP;
+  return GROUP_WORDS.some((word) => concepts.has(word)) && !concepts.has('drug') && !isRemark;
 }
 
 /** A lone text is a title, unless it is a word such as "Bolus" over some of the columns. */
 function isHeaderRow(cells: Cell[], isFirst: boolean): boolean {
   if (hasFigure(cells)) return false;
-  const texts = rowTexts(cells);
+  const texts = rowTexts(cells).filter(headerText);
   const known = texts.filter((text) => isHeaderText(text) || (!isFirst && bareUnit(text)));
   if (!isFirst) return known.length > texts.length / 2 && !isEntryWithoutFigures(texts);
   const [lone] = texts;
   if (texts.length > 1) return known.length > 1 || texts.some(namesGroup);
   if (!lone || !namesGroup(lone)) return false;
-  const isIndented = cells.findIndex((cell) => cellText(cell) !== '') > 1;
-  return isHeaderText(lone) || (isIndented && lone.split(/\s+/).length <= MOST_WORDS_OF_GROUP);
+  return isHeaderText(lone) || cells.findIndex((cell) => cellText(cell) !== '') > 1;
 }
 
 function isEntryWithoutFigures(texts: string[]): boolean {
@@ -95,7 +95,10 @@ function joinRows(rows: Cell[][]): string[] {
 }
 
 function headerText(cell: Cell): string {
-  return cellText(cell).slice(0, 300).replace(/\s+/g, ' ');
+  return cellText(cell)
+    .slice(0, 300)
+    .replace(/\s+/g, ' ')
+    .replace(/^[-–—]$/, '');
 }
 
 /** The header that begins at this row, if one does. It may span up to three rows. */

@@ -32,10 +32,10 @@ const SPELLINGS = {
   total: 'total',
   soft: 'soft relative relativo relativa relativos rel blando blanda blandos flexible suave',
   hard: 'hard absolute absoluto absoluta absolutos abs duro dura duros rigido rigida estricto',
-  min: 'min minimum lower low minimo minima inferior inf bajo lri lir',
-  max: 'max maximum upper high maximo maxima superior sup alto lrs lsr',
+  min: 'min minimum lower low floor minimo minima inferior inf bajo lri lir',
+  max: 'max maximum upper high ceiling techo maximo maxima superior sup alto lrs lsr',
   range: 'range rango intervalo',
-  limit: 'limit limits lim limite limites',
+  limit: 'limit limits guardrail guardrails lim limite limites',
   /** Settings of a real pump that this one does not have. */
   foreign: `initial inicial default defecto starting start bsa patient paciente
     vtbi vai kvo mva pressure presion occlusion oclusion air aire pca lockout bloqueo daily diaria
@@ -104,7 +104,8 @@ function isWeighty(note: string): boolean {
   return hasMeaning || /[/%×]|\d{2}/.test(note) || note.split(/\s+/).some(isUnitWord);
 }
 
-export const readHeader = remembered((header): HeaderWords => {
+export const readHeader = remembered((written): HeaderWords => {
+  const header = written.normalize('NFKC').replace(/\bm[ _]l\b/i, 'mL');
   const words = header
     .replace(BRACKETS, ' ')
     .replace(/\s*\/\s*/g, '/')

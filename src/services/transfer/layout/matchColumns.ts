@@ -99,7 +99,7 @@ function possibleAmounts(columns: Column[], taken: TakenColumns): UnclearColumn[
 /** Finds the column of each field, from a table's headers and some of its rows. */
 export function matchColumns(headers: string[], sample: Cell[][]): Layout {
   const columns = toColumns(headers, sample);
-  const limits = matchLimits(columns);
+  const limits = matchLimits(columns, sample);
   const taken = withUnitColumns(namedFields(columns, sample), columns, sample);
   return {
     key: layoutKey(headers),

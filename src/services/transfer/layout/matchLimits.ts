@@ -1,56 +1,82 @@
-import type { Column, Field, Layout, UnclearColumn } from './fields';
-import { headerMeaning, type HeaderMeaning } from './headerMeaning';
+import { cellText, type Cell } from '../sheets/sheet';
+import { FIELDS, type Column, type Field, type Layout, type LimitSubject } from './fields';
+import { headerMeaning, namesLimit, type HeaderMeaning } from './headerMeaning';
 import { readHeader } from './headerWords';
 
 type LimitColumn = Extract<HeaderMeaning, { kind: 'limit' }> & { column: Column };
 
-/** A plain "Soft max" after a column such as "Bolus dose" may well belong to the bolus. */
-function followsOtherDose(column: Column, columns: Column[]): boolean {
-  const subjects = columns
-    .slice(0, column.index)
-    .map(({ header }) => readHeader(header).concepts)
-    .filter((concepts) => concepts.has('dose') || concepts.has('bolus') || concepts.has('loading'));
-  const nearest = subjects.at(-1);
-  return nearest !== undefined && (nearest.has('bolus') || nearest.has('loading'));
+const TWO_FIGURES = /\d.*([-–—]| to | a )\s*[.,]?\d/;
+
+function isOfOtherDose({ header }: Column): boolean {
+  const { concepts } = readHeader(header);
+  return concepts.has('bolus') || concepts.has('loading');
 }
 
-function withBolusTwins(fields: Field[]): Field[] {
-  const twins = fields.map((field) => field.replace('dose.', 'bolus.') as Field);
-  return [...new Set([...fields, ...twins])];
+/** The fields, and then the same limits on another subject. */
+function withTwins(fields: Field[], subject: LimitSubject): Field[] {
+  const twins = fields.map((field) => field.replace(/^\w+\./, `${subject}.`));
+  return [...new Set([...fields, ...FIELDS.filter((field) => twins.includes(field))])];
 }
 
-function limitColumns(columns: Column[]): LimitColumn[] {
+/** A plain "Hard max" after a column such as "Bolus dose" may well belong to the bolus. */
+function mayBeOfBolus(limit: LimitColumn, limits: LimitColumn[], columns: Column[]): boolean {
+  const nearest = columns
+    .slice(0, limit.column.index)
+    .findLast((column) => isOfOtherDose(column) || readHeader(column.header).concepts.has('dose'));
+  if (limit.named !== null || !nearest || !isOfOtherDose(nearest)) return false;
+  if (!columns.some((column) => isOfOtherDose(column) && namesLimit(column.header))) return true;
+
+  // The table names its bolus limits, so a plain one is the dose's unless those came earlier.
+  const twins = withTwins(limit.candidates, 'bolus');
+  const ofBolus = limits.filter(({ named }) => named === 'bolus');
+  if (ofBolus.some(({ candidates }) => candidates.some((each) => twins.includes(each))))
+    return false;
+  return limits.some((other) => !ofBolus.includes(other) && other.column.index < nearest.index);
+}
+
+/** "Hard limit" heads ranges in some sheets, and single figures in others. */
+function asItsCellsShow(limit: LimitColumn, sample: Cell[][]): LimitColumn {
+  const kinds = (['soft', 'hard'] as const).filter((kind) =>
+    limit.candidates.includes(`${kind}Range`),
+  );
+  const hasRanges = sample.some((cells) =>
+    TWO_FIGURES.test(cellText(cells[limit.column.index]).slice(0, 80)),
+  );
+  if (kinds.length === 0 || hasRanges) return limit;
+  const candidates = kinds.flatMap((kind): Field[] => [`dose.${kind}Max`, `dose.${kind}Min`]);
+  return { ...limit, certain: false, candidates };
+}
+
+function limitColumns(columns: Column[], sample: Cell[][]): LimitColumn[] {
   const limits = columns.flatMap((column) => {
     const meaning = headerMeaning(column.header);
-    return meaning.kind === 'limit' ? [{ ...meaning, column }] : [];
+    return meaning.kind === 'limit' ? [asItsCellsShow({ ...meaning, column }, sample)] : [];
   });
   const subjects = new Set(limits.map(({ named }) => named));
-  const ofBolus = limits.flatMap(({ named, candidates }) => (named === 'bolus' ? candidates : []));
 
   return limits.flatMap((limit) => {
     // "Rate" limits are the dose's only where the table has no others.
     if (limit.named === 'rate' && subjects.has('dose')) return [];
     if (limit.named === 'rate' && subjects.has(null)) return [{ ...limit, certain: false }];
-    const candidates = withBolusTwins(limit.candidates);
-    const mayBeBolus = limit.named === null && !candidates.some((field) => ofBolus.includes(field));
-    if (mayBeBolus && followsOtherDose(limit.column, columns)) {
-      return [{ ...limit, certain: false, candidates }];
-    }
-    return [limit];
+    if (!mayBeOfBolus(limit, limits, columns)) return [limit];
+    return [{ ...limit, certain: false, candidates: withTwins(limit.candidates, 'bolus') }];
   });
 }
 
 /** A limit is taken only from the one column that plainly names it. The rest are asked about. */
-export function matchLimits(columns: Column[]): Pick<Layout, 'taken' | 'unclear'> {
-  const limits = limitColumns(columns);
+export function matchLimits(
+  columns: Column[],
+  sample: Cell[][],
+): Pick<Layout, 'taken' | 'unclear'> {
+  const limits = limitColumns(columns, sample);
   const taken: Layout['taken'] = {};
-  const unclear: UnclearColumn[] = [];
+  const unclear: Layout['unclear'] = [];
   for (const { column, candidates, certain } of limits) {
     const [field] = candidates;
     const rivals = limits.filter((other) => other.certain && other.candidates[0] === field);
-    if (!certain) unclear.push({ column, candidates });
+    if (!certain) unclear.push({ column, candidates: withTwins(candidates, 'dose') });
     else if (field && rivals.length === 1) taken[field] = column;
-    else unclear.push({ column, candidates: withBolusTwins(candidates) });
+    else unclear.push({ column, candidates: withTwins(candidates, 'bolus') });
   }
   return { taken, unclear };
 }

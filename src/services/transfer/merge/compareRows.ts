@@ -1,4 +1,5 @@
 import type { CareArea, Drug } from '@/services/clinical/drugSchema';
+import { groupBy } from '@/utils/groupBy';
 
 import type { StatedEntry } from '../entries/readEntry';
 import type { StatedRow } from '../entries/readRows';
@@ -30,13 +31,8 @@ function sameEntryKey({ entry, keys, candidates: [stored] }: PlacedRow): string 
 
 /** Keeps the first of equal rows. Of rows for one entry that disagree, none can be trusted. */
 function withoutRepeats(placed: PlacedRow[], skip: Skip): PlacedRow[] {
-  const groups = new Map<string, [PlacedRow, ...PlacedRow[]]>();
-  for (const each of placed) {
-    const key = sameEntryKey(each);
-    if (!groups.get(key)?.push(each)) groups.set(key, [each]);
-  }
   const kept: PlacedRow[] = [];
-  for (const [first, ...later] of groups.values()) {
+  for (const [first, ...later] of groupBy(placed, sameEntryKey)) {
     const agrees = ({ entry }: PlacedRow): boolean =>
       isSame([entry.limits, entry.bolus], [first.entry.limits, first.entry.bolus]);
     const rival = later.find((each) => !agrees(each));
