@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
@@ -46,7 +46,7 @@ export function SessionHeading({ session, page, onRefresh }: SessionHeadingProps
           onPress={() => setIsRenaming(true)}
         />
         {!page.isEmpty && <PrintButtons page={page} startedAt={session.startedAt} />}
-        <Button icon={List} label={t('openLog')} onPress={openLog} />
+        <Button icon={ScrollText} label={t('openLog')} onPress={openLog} />
         {onRefresh && <Button icon={RefreshCw} label={t('refresh')} onPress={onRefresh} />}
       </Row>
       {page.notices.length > 0 && <Banner message={page.notices.join(' ')} />}

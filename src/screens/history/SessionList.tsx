@@ -1,4 +1,4 @@
-import HistoryIcon from 'lucide-react-native/icons/calendar-days';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -49,7 +49,7 @@ export function SessionList({ range, controls, instead }: SessionListProps): Rea
       {status === 'loading' && items.length === 0 && <Loading />}
       {status === 'ready' && items.length === 0 && (
         <EmptyState
-          icon={HistoryIcon}
+          icon={CalendarClock}
           title={t(`${emptiness}.title`)}
           message={t(`${emptiness}.message`)}
         />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import List from 'lucide-react-native/icons/list';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactElement } from 'react';
@@ -48,7 +48,7 @@ export const SessionRow = memo(function SessionRow({
         <>
           <IconButton icon={Pencil} label={about(t('rename'))} onPress={() => onRename(session)} />
           <IconButton
-            icon={List}
+            icon={ScrollText}
             label={about(debriefText('openLog'))}
             onPress={() => open('/log')}
           />

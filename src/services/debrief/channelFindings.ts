@@ -4,9 +4,9 @@ import { NO_TEXT } from '@/utils/bilingual';
 import { groupBy, type Group } from '@/utils/groupBy';
 
 import type { Extent, Finding } from './finding';
-import { activeProgram, flowingLabel, isFromWrongBag, roleOf } from './flow';
+import { activeProgram, flowingLabel, roleOf } from './flow';
 import type { Run } from './run';
-import { totalMs, type ChannelState } from './stretches';
+import { missesSecondary, totalMs, type ChannelState } from './stretches';
 import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
 
 /** One channel through one stretch in which its fluid flowed. */
@@ -67,11 +67,8 @@ function mismatchFindings(run: Run, flowing: readonly Flowing[], told: Set<strin
   });
 }
 
-/** Once the secondary bag has emptied by itself, the primary only flushes the line. */
 function wrongBagFindings(flowing: readonly Flowing[]): Finding[] {
-  const astray = flowing.filter(
-    ({ channel }) => isFromWrongBag(channel.reading) && channel.by !== 'pump',
-  );
+  const astray = flowing.filter(({ channel }) => missesSecondary(channel));
   return groupBy(astray, ({ channel }) => activeProgram(channel.reading)?.drug?.id).map((spans) => {
     const { reading } = spans[0].channel;
     const next = spans.at(-1)?.next;

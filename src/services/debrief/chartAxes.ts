@@ -12,12 +12,12 @@ const TIME_STEPS_MS = [
 ];
 const LEAST_TICK_SPACING = 72;
 
-/** Round values from 0 to at least `highest`. */
+/** Round values from 0 up to `highest`. */
 export function valueTicks(highest: number): number[] {
   if (highest === 0) return [0, 1];
   const magnitude = 10 ** Math.floor(Math.log10(highest / 3));
   const step = magnitude * ([1, 2, 5].find((each) => each * magnitude * 4 >= highest) ?? 10);
-  return Array.from({ length: Math.ceil(highest / step) + 1 }, (_, index) =>
+  return Array.from({ length: Math.floor(Number((highest / step).toFixed(6))) + 1 }, (_, index) =>
     Number((index * step).toPrecision(3)),
   );
 }

@@ -110,9 +110,11 @@ export function chartOf(
   words: ChartWords,
 ): Chart {
   const { levels, bands, marks } = channel;
-  const values = valueTicks(
-    levels.reduce((most, each) => Math.max(most, each.ordered ?? 0, each.delivered ?? 0), 0),
+  const highest = levels.reduce(
+    (most, each) => Math.max(most, each.ordered ?? 0, each.delivered ?? 0),
+    0,
   );
+  const values = valueTicks(highest);
   const left = 12 + Math.max(12, ...values.map((value) => captionWidth(words.number(value))));
   const right = width - PIN_SPACING / 2;
   const bottom = PLOT_TOP + plotHeight;
@@ -122,7 +124,7 @@ export function chartOf(
     top: PLOT_TOP,
     bottom,
     x: (pumpMs) => tenths(left + positionOf(paces, pumpMs) * (right - left)),
-    y: (value) => tenths(bottom - (value / Math.max(...values)) * (plotHeight - HEADROOM)),
+    y: (value) => tenths(bottom - (value / (highest || 1)) * (plotHeight - HEADROOM)),
   };
 
   const axes = axesOf(frame, values, paces, words);

@@ -5,7 +5,7 @@ import { SLOTS, type SegmentKind, type Slot } from '@/services/pump/slots';
 import { volumePerMs, type Volume } from '@/services/pump/volume';
 import type { Actor, SessionEvent } from '@/services/session/eventLog';
 
-import { flowingLabel, roleOf, shareOf, trueWeightKg } from './flow';
+import { flowingLabel, isFromWrongBag, roleOf, shareOf, trueWeightKg } from './flow';
 
 export interface GivenOrder {
   prescription: Prescription;
@@ -143,6 +143,11 @@ export function stretchesOf(events: readonly SessionEvent[], patient: Patient | 
     );
     return { fromMs, toMs: next.fromMs, channels, volumes };
   });
+}
+
+/** Once the secondary bag has emptied by itself, the primary only flushes the line. */
+export function missesSecondary({ reading, by }: ChannelState): boolean {
+  return isFromWrongBag(reading) && by !== 'pump';
 }
 
 export function lengthMs({ fromMs, toMs }: { fromMs: number; toMs: number }): number {

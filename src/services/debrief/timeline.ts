@@ -5,10 +5,10 @@ import { doseUnitOf } from '@/services/pump/program';
 import type { Slot } from '@/services/pump/slots';
 
 import { isGivenInFull, type Phase } from './courses';
-import { flowingLabel, isFromWrongBag, unnamedFluid } from './flow';
+import { flowingLabel, unnamedFluid } from './flow';
 import { isOrderedStop, type Gap } from './gaps';
 import type { Run } from './run';
-import type { ChannelState } from './stretches';
+import { missesSecondary, type ChannelState } from './stretches';
 import { doseAt } from './trueDose';
 
 export interface Level {
@@ -69,7 +69,7 @@ function bandKindOf(channel: ChannelState, phase: Phase | undefined): BandKind |
   if (reading.run === 'held') return 'hold';
   if (reading.flowMlH === 0) return null;
   if (reading.segment === 'bolus') return 'bolus';
-  if (isFromWrongBag(reading) && channel.by !== 'pump') return 'wrongBag';
+  if (missesSecondary(channel)) return 'wrongBag';
   if (channel.order && channel.share === null) return 'wrongDrug';
   if (reading.source === 'secondary') return 'secondary';
   return phase && phase.carriers.length > 1 ? 'overlap' : null;

@@ -13,12 +13,12 @@ import {
   flowingLabel,
   HIGHEST_SHARE,
   isDelivering,
-  isFromWrongBag,
   LOWEST_SHARE,
+  roleOf,
   unnamedFluid,
 } from './flow';
 import type { Run } from './run';
-import type { ChannelState } from './stretches';
+import { missesSecondary, type ChannelState } from './stretches';
 import { shownDoseOf, trueDose } from './trueDose';
 
 /** What was ordered, what hung, what was programmed and what was delivered, at one moment. */
@@ -41,8 +41,12 @@ function isOffOrder({ share }: ChannelState): boolean {
   return share !== null && (share > HIGHEST_SHARE || share < LOWEST_SHARE);
 }
 
-function isOtherDrug({ order, share, reading }: ChannelState): boolean {
-  return isFromWrongBag(reading) || (order !== null && share === null);
+function isOtherDrug(channel: ChannelState): boolean {
+  return missesSecondary(channel) || (channel.order !== null && channel.share === null);
+}
+
+function isFlush(channel: ChannelState): boolean {
+  return roleOf(channel.reading) === null && !missesSecondary(channel);
 }
 
 /** 0 where all four agree. Any mismatch is a little out, and another drug is furthest of all. */
@@ -65,7 +69,7 @@ function doseGiven(run: Run, channel: ChannelState): Quantity | null {
     return { value: roundDose(prescription.dose * given), unit: prescription.unit };
   }
   const exact = label && deliveredDose(prescription, label, weightKg, reading.flowMlH);
-  if (!exact) return null;
+  if (!exact || prescription.unit === 'mL/h') return null;
   return { value: share === 1 ? prescription.dose : roundDose(exact), unit: prescription.unit };
 }
 
@@ -106,7 +110,8 @@ export function truthsOf(run: Run, slot: Slot): Truths[] {
 
   return (['primary', 'secondary', 'bolus'] as const).flatMap((segment) => {
     const states = settled.filter(
-      ({ reading }) => reading.segment === segment && isDelivering(reading),
+      (state) =>
+        state.reading.segment === segment && isDelivering(state.reading) && !isFlush(state),
     );
     const last = states.at(-1);
     if (!last) return [];

@@ -19,7 +19,8 @@ const STYLE = `
   .figures div { flex: 1; padding: 4pt 8pt; border: 0.5pt solid #aebdc5; border-radius: 6pt; }
   .figures b { display: block; font-size: 14pt; }
   .truths { table-layout: fixed; }
-  .truths th:first-child { width: 14%; }
+  small + .truths { margin-top: 6pt; }
+  .truths th:first-child { width: 16%; }
   .chart svg { display: block; width: 100%; margin-top: -8pt; }
   .legend { display: flex; flex-wrap: wrap; gap: 2pt 10pt; font-size: 8pt; color: #40545e; }
   .legend svg { vertical-align: middle; }
@@ -28,7 +29,9 @@ const STYLE = `
   .checks th { width: 16%; }
   .checks td:nth-child(3) { width: 34%; }
   .checks .notRated, .checks .notReached { font-weight: normal; }
-  .signatures { display: flex; gap: 24pt; margin-top: 30pt; }
+  .observed { columns: 2; }
+  .observed .checks th { width: 34%; }
+  .signatures { display: flex; gap: 24pt; margin-top: 24pt; }
   .signatures div { flex: 1; border-top: 0.75pt solid; }
 `;
 
@@ -111,6 +114,7 @@ export function debriefHtml(page: DebriefPage, locale: Locale): string {
       ${chartHtml(channel, locale)}`;
   });
   const notes = moments.map(({ at, text }) => html`<p><b>${at}</b> ${text}</p>`);
+  const ticks = html`<div class="observed">${checksHtml(observed)}</div>`;
   const body = [
     page.notices.map((notice) => html`<p class="notice">${notice}</p>`),
     page.findings.map(findingHtml),
@@ -118,7 +122,7 @@ export function debriefHtml(page: DebriefPage, locale: Locale): string {
     channels,
     alarms.rows.length > 0 && section(t('alarms'), '', tableHtml(alarms)),
     checks.length > 0 && section(t('checks'), page.score, checksHtml(checks)),
-    observed.length > 0 && section(t('observed'), '', checksHtml(observed)),
+    observed.length > 0 && html`<div class="whole">${section(t('observed'), '', ticks)}</div>`,
     moments.length > 0 && section(t('moments'), '', notes),
     talkHtml(page, locale),
     html`<div class="whole signatures quiet">

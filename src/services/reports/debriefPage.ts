@@ -26,7 +26,7 @@ export interface SessionFacts {
 
 export interface FindingLine {
   severity: Severity;
-  /** `Reached the patient · Channel A · 2:20` */
+  /** `Affected the patient · Channel A · 2:20` */
   tag: string;
   sentence: string;
   more: string;
@@ -134,7 +134,8 @@ function findingLines({ findings, scenario, checks }: Debrief, locale: Locale): 
   const lines = findings.map((finding) => {
     const { severity, slots, atMs } = finding;
     const channel = slots.length > 0 && term('channel', { slot: slots.join(' + ') });
-    const tag = [t(`severity.${severity}`), channel, severity !== 'good' && clock(atMs)];
+    const isTimed = severity !== 'good' && finding.detail.code !== 'check';
+    const tag = [t(`severity.${severity}`), channel, isTimed && clock(atMs)];
     const words = describeFinding(finding, scenario, locale);
     return { severity, tag: tag.filter(Boolean).join(' · '), ...words };
   });

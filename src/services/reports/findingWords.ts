@@ -155,7 +155,10 @@ function sentencesOf(finding: Finding, context: CheckContext, locale: Locale): S
         gapCause(detail.cause, locale),
       ];
     case 'restartRefused':
-      return [t('restartRefused', { count: detail.times }), term(`cause.${detail.cause}`)];
+      return [
+        t('restartRefused', { count: detail.times }),
+        t('pumpSaid', { cause: term(`cause.${detail.cause}`) }),
+      ];
     case 'alarmLeft': {
       const alarm = term(`alarm.${detail.kind}`);
       return [t(detail.silenced ? 'alarmLeft.silenced' : 'alarmLeft.ignored', { alarm })];

@@ -10,7 +10,7 @@ const STYLE = `
   @page { margin: 12mm; }
   * { box-sizing: border-box; }
   body { margin: 0; color: #14232b; overflow-wrap: anywhere; font-variant-numeric: tabular-nums;
-    font: 9.5pt/1.35 'IBM Plex Sans', system-ui, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
+    font: 9.5pt/1.35 'IBM Plex Sans', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; }
   header { display: flex; justify-content: space-between; gap: 12pt; align-items: baseline; }
   h1 { font-size: 18pt; margin: 0; }
   h2 { font-size: 11.5pt; margin: 12pt 0 4pt; break-after: avoid; }
@@ -19,12 +19,12 @@ const STYLE = `
   p { margin: 3pt 0; }
   ol, ul { margin: 3pt 0; padding-left: 16pt; }
   table { width: 100%; border-collapse: collapse; overflow-wrap: break-word; }
-  th, td { padding: 2.5pt 6pt 2.5pt 0; text-align: left; vertical-align: top;
+  th, td { padding: 2pt 6pt 2pt 0; text-align: left; vertical-align: top;
     border-bottom: 0.5pt solid #aebdc5; }
   thead th, small, .quiet { color: #40545e; }
   small { font-size: 8.5pt; font-weight: normal; }
   tr, li, footer, .whole { break-inside: avoid; }
-  .brand { color: #0b6b78; font-size: 13pt; font-weight: bold; white-space: nowrap; }
+  .brand { color: #0b6b78; font-size: 13pt; line-height: 0.9; text-align: right; flex: none; }
   .wrong { color: #a11c19; font-weight: bold; }
   footer { margin-top: 10pt; font-size: 8pt; color: #40545e; }
   footer b { text-transform: uppercase; letter-spacing: 0.04em; }
@@ -54,10 +54,12 @@ export function printedPage(
       </head>
       <body>
         <header>
-          <h1>${title}</h1>
-          <span class="brand">InfuDojo</span>
+          <div>
+            <h1>${title}</h1>
+            <p class="quiet">${byline}</p>
+          </div>
+          <div class="brand"><b>InfuDojo</b><br /><small>${t('disclaimerTitle')}</small></div>
         </header>
-        <p class="quiet">${byline}</p>
         ${body}
         <footer><b>${t('trainingOnly')}</b><br />${t('disclaimer')}</footer>
       </body>

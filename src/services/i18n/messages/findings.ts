@@ -3,7 +3,7 @@ import { defineMessages } from '../catalogue';
 /** The sentences that a debrief opens with. */
 export const findingMessages = defineMessages({
   en: {
-    'severity.error': 'Reached the patient',
+    'severity.error': 'Affected the patient',
     'severity.risk': 'Risk',
     'severity.caught': 'Caught',
     'severity.note': 'Note',
@@ -67,13 +67,14 @@ export const findingMessages = defineMessages({
     'check.inOrder': '“%{alarm}” was answered in the right order',
     'check.outOfOrder': '“%{alarm}” was not answered in the right order',
     'check.expected': 'Expected: %{check}',
+    pumpSaid: 'The pump said “%{cause}”',
     lasted: 'It lasted %{time}',
     planted: 'The learner did not set it up',
     open: 'It was still so at the end',
     corrected: 'It was put right at %{at}',
   },
   es: {
-    'severity.error': 'Llegó al paciente',
+    'severity.error': 'Afectó al paciente',
     'severity.risk': 'Riesgo',
     'severity.caught': 'Detectado a tiempo',
     'severity.note': 'Nota',
@@ -137,6 +138,7 @@ export const findingMessages = defineMessages({
     'check.inOrder': 'La alarma «%{alarm}» se atendió en el orden correcto',
     'check.outOfOrder': 'La alarma «%{alarm}» no se atendió en el orden correcto',
     'check.expected': 'Se esperaba: %{check}',
+    pumpSaid: 'La bomba indicó «%{cause}»',
     lasted: 'Duró %{time}',
     planted: 'No lo provocó el estudiante',
     open: 'Seguía así al final',
