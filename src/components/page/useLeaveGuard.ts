@@ -3,10 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
-import { useTranslator } from '@/services/i18n/hooks';
-import { controlMessages } from '@/services/i18n/messages/controls';
-
 import { useConfirm } from '../overlay/ConfirmProvider';
+import { useDiscardQuestion } from '../overlay/useDiscardQuestion';
 import { useInstructorNavigation } from './InstructorNavigation';
 
 interface LeaveGuard {
@@ -37,24 +35,18 @@ export function useLeaveGuard(
   changed: boolean,
   { survivesReload = false, onDiscard }: LeaveOptions = {},
 ): LeaveGuard {
-  const t = useTranslator(controlMessages);
   const confirm = useConfirm();
+  const question = useDiscardQuestion();
   const navigation = useNavigation();
   const { askBeforeLeaving } = useInstructorNavigation();
   const allowed = useRef(false);
 
   const confirmLeave = useCallback(async () => {
     if (!changed || allowed.current) return true;
-    const discards = await confirm({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
-      destructive: true,
-    });
+    const discards = await confirm(question);
     if (discards) onDiscard?.();
     return discards;
-  }, [changed, confirm, onDiscard, t]);
+  }, [changed, confirm, onDiscard, question]);
 
   const allowLeaving = useCallback(() => {
     allowed.current = true;

@@ -1,7 +1,6 @@
 import { router, Stack, useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { hideNotice } from '@/components/overlay/notices';
 import { InstructorNavigationProvider } from '@/components/page/InstructorNavigation';
 import { useLock } from '@/services/runtime/useLock';
 
@@ -9,8 +8,6 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 /** The pump is the first screen of the stack, or takes the place of a deep link. */
 export function showPump(): void {
-  // A notice may name a scenario.
-  hideNotice();
   router.dismissTo('/');
 }
 

@@ -4,12 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmProvider } from '@/components/overlay/ConfirmProvider';
 import { NoticeHost } from '@/components/overlay/notices';
+import { useHideNoticeOnLock } from '@/screens/lock/useHideNoticeOnLock';
 import { StartupMessages } from '@/screens/startup/StartupMessages';
 
 import { useAppFonts } from './useAppFonts';
 
 /** Expo Router's root provides the safe area. */
 export function RootLayout(): ReactElement | null {
+  useHideNoticeOnLock();
   if (!useAppFonts()) return null;
   return (
     <GestureHandlerRootView>

@@ -4,14 +4,14 @@ import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
 import { entryKeys, indexBy, nameKeys } from '@/services/transfer/merge/identity';
 import { NO_TEXT } from '@/utils/bilingual';
 
-/** A form's starting point. It cannot be saved until it has a name and a strength. */
+/** A form's starting point. NaN is a number still to be typed, which the schema asks for. */
 export function blankDrug(id: string, careAreaId: string): Drug {
   return {
     id,
     careAreaId,
     name: NO_TEXT,
     labelName: NO_TEXT,
-    concentrationAmount: null,
+    concentrationAmount: NaN,
     concentrationUnit: 'mg',
     diluentMl: NaN,
     doseUnit: 'mg/h',
