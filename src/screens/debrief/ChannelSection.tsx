@@ -2,7 +2,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TimelineChart } from '@/components/chart/TimelineChart';
+import { useWideLayout } from '@/components/page/useWideLayout';
 import { colors, radius, space } from '@/components/theme';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -76,14 +78,21 @@ function Timeline({ title, summary, draw }: NonNullable<ChannelPage['timeline']>
 }
 
 export function ChannelSection({ channel }: { channel: ChannelPage }): ReactElement {
+  const t = useTranslator(debriefMessages);
+  const isWide = useWideLayout();
+  const [showsAll, setShowsAll] = useState(false);
+  const tables = channel.tables.filter(({ disagree }) => disagree || isWide || showsAll);
   return (
     <Section title={channel.title} description={channel.reached}>
       {(channel.timeline !== null || channel.tables.length > 0) && (
         <Card>
           {channel.timeline && <Timeline {...channel.timeline} />}
-          {channel.tables.map((table) => (
+          {tables.map((table) => (
             <DataTable key={table.corner} table={table} />
           ))}
+          {tables.length < channel.tables.length && (
+            <Button variant="quiet" label={t('showSettings')} onPress={() => setShowsAll(true)} />
+          )}
         </Card>
       )}
     </Section>

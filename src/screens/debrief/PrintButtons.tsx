@@ -5,12 +5,12 @@ import { Platform } from 'react-native';
 
 import { showNotice } from '@/components/overlay/notices';
 import { Button } from '@/components/ui/Button';
+import { useShareFile } from '@/screens/files/useShareFile';
 import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
 import { debriefMessages } from '@/services/i18n/messages/debrief';
 import { debriefHtml } from '@/services/reports/debriefHtml';
 import type { DebriefPage } from '@/services/reports/debriefPage';
 import { useServices } from '@/services/runtime/hooks';
-import { useShareFile } from '@/screens/files/useShareFile';
 
 export function PrintButtons({
   page,

@@ -10,10 +10,9 @@ import type { Standing } from './courses';
 import {
   believedSegment,
   flowingLabel,
-  HIGHEST_SHARE,
-  LOWEST_SHARE,
   roleOf,
   shareOf,
+  standingAt,
   trueWeightKg,
   unnamedFluid,
 } from './flow';
@@ -28,11 +27,6 @@ export interface ChannelNow {
   delivered: Prescription | null;
   /** Null with no order. */
   standing: Standing | null;
-}
-
-function standingAt(share: number): Standing {
-  if (share > HIGHEST_SHARE) return 'high';
-  return share < LOWEST_SHARE ? 'low' : 'right';
 }
 
 export function channelNow(pump: PumpState, slot: Slot): ChannelNow {

@@ -10,16 +10,17 @@ const TIME_STEPS_MS = [
   ...[1, 2, 5, 10, 30].map((minutes) => minutes * MS_PER_MINUTE),
   ...[1, 2, 6, 12, 24, 168].map((hours) => hours * HOUR_MS),
 ];
-const LEAST_TICK_SPACING = 72;
+const LEAST_TICK_SPACING = 64;
 
-/** Round values from 0 up to `highest`. */
+/** `highest`, and the round values below it that leave its caption room. */
 export function valueTicks(highest: number): number[] {
   if (highest === 0) return [0, 1];
   const magnitude = 10 ** Math.floor(Math.log10(highest / 3));
   const step = magnitude * ([1, 2, 5].find((each) => each * magnitude * 4 >= highest) ?? 10);
-  return Array.from({ length: Math.floor(Number((highest / step).toFixed(6))) + 1 }, (_, index) =>
+  const round = Array.from({ length: Math.floor(highest / step) + 1 }, (_, index) =>
     Number((index * step).toPrecision(3)),
   );
+  return [...round.filter((value) => value < highest * 0.84), highest];
 }
 
 function roundTimesIn(pace: Pace, frame: Frame): number[] {
@@ -40,7 +41,8 @@ function timeCaptions(paces: readonly Pace[], frame: Frame, words: ChartWords): 
   // Where two would collide, the one in the slower stretch stays.
   const slowFirst = [...paces].sort((a, b) => a.speed - b.speed);
   const captions: Caption[] = [];
-  for (const ms of [0, ...slowFirst.flatMap((pace) => roundTimesIn(pace, frame))]) {
+  const roundTimes = slowFirst.flatMap((pace) => roundTimesIn(pace, frame));
+  for (const ms of [0, ...roundTimes, ...paces.map(({ fromMs }) => fromMs)]) {
     const text = ms === 0 ? '0' : words.time(ms);
     const x = frame.x(ms);
     const collides = captions.some(

@@ -76,7 +76,9 @@ function unheededAlarmFindings(run: Run): Finding[] {
 /** A check is a finding only where no finding about delivery tells the same. */
 function severityOf({ check, verdict, evidence }: CheckResult): Severity | null {
   const isAboutActions = check.kind === 'action' || check.kind === 'sequence';
-  if (verdict === 'met') return isAboutActions ? 'good' : null;
+  // A hold is praised with its order, once it has also been ended well.
+  const isHold = check.kind === 'action' && check.action === 'holdStarted';
+  if (verdict === 'met') return isAboutActions && !isHold ? 'good' : null;
   if (verdict !== 'notMet') return null;
   if (evidence.code === 'early' || (check.kind === 'volume' && check.maxMl === 0)) return 'error';
   const isOnlyVtbi =

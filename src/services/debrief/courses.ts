@@ -5,10 +5,10 @@ import { divide } from '@/utils/ratio';
 
 import {
   flowingLabel,
-  HIGHEST_SHARE,
   isDelivering,
   LOWEST_SHARE,
   roundShare,
+  standingAt,
   unnamedFluid,
 } from './flow';
 import type { ChannelState, GivenOrder, Stretch } from './stretches';
@@ -43,8 +43,7 @@ export interface Course extends GivenOrder {
 function standingOf(carriers: readonly ChannelState[], share: number): Standing {
   if (carriers.length === 0) return 'none';
   if (carriers.some((carrier) => carrier.share === null)) return 'wrongDrug';
-  if (share > HIGHEST_SHARE) return 'high';
-  return share < LOWEST_SHARE ? 'low' : 'right';
+  return standingAt(share);
 }
 
 function partGiven(prescription: Prescription, carrier: ChannelState, stretch: Stretch): number {

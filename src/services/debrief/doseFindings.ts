@@ -6,6 +6,7 @@ import { divide, multiply } from '@/utils/ratio';
 
 import type { CheckResult } from './checkResult';
 import type { Course, Phase } from './courses';
+import { isDeclined } from './expectations';
 import type { DoseFinding, Extent, Finding, Severity } from './finding';
 import { flowingLabel, isFromWrongBag } from './flow';
 import type { Run } from './run';
@@ -13,7 +14,7 @@ import { totalMs, type ChannelState } from './stretches';
 import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
 
 /** Nobody carries out an order at once. Up to this long, the old rate is no finding. */
-export const TIME_TO_FOLLOW_MS = 5 * MS_PER_MINUTE;
+const TIME_TO_FOLLOW_MS = 5 * MS_PER_MINUTE;
 
 /** The phases in which what ran before a new order simply went on. */
 export function phasesAtOldRate({ phases, atMs }: Course): Phase[] {
@@ -101,6 +102,7 @@ export function doseFindings(run: Run, course: Course, checks: readonly CheckRes
     phase.carriers.map(({ slot, share, reading }) => [slot, share, reading.flowMlH]),
   ]);
   return alike
+    .filter(([first]) => !(old.has(first) && isDeclined(run, course)))
     .flatMap((phases) => deviation(run, course, phases, old.has(phases[0])) ?? [])
     .map((found) => (isAllowedOverlap(found, checks) ? { ...found, severity: 'note' } : found));
 }

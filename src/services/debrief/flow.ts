@@ -11,6 +11,11 @@ import { divide, roundHalfUp, type Exact } from '@/utils/ratio';
 export const HIGHEST_SHARE = 1.05;
 export const LOWEST_SHARE = 0.95;
 
+export function standingAt(share: number): 'high' | 'low' | 'right' {
+  if (share > HIGHEST_SHARE) return 'high';
+  return share < LOWEST_SHARE ? 'low' : 'right';
+}
+
 /** Fine enough that only a dose exactly 5% from the order lands on the limit. */
 export function roundShare(share: Exact): number {
   return roundHalfUp(share, 9);

@@ -1,9 +1,8 @@
 import type { AlarmKind } from '@/services/pump/alarmPolicy';
 import type { Slot } from '@/services/pump/slots';
-import type { LearnerAction } from '@/services/scenario/learnerActions';
-import type { Scenario } from '@/services/scenario/scenarioShape';
 
 import { isGivenInFull } from './courses';
+import { dryWindows, isOrderedStop } from './expectations';
 import { isDelivering } from './flow';
 import type { Run } from './run';
 import type { ChannelState } from './stretches';
@@ -17,25 +16,10 @@ export interface Gap {
   cause: GapCause;
   /** The last channel to stop, as it was just before. */
   before: ChannelState;
+  /** The instructor stopped it by hand, or its module was detached. */
   byInstructor: boolean;
   /** Delivery had not come back when the run ended. */
   open: boolean;
-}
-
-/** Whether the script waits for this action, or a check asks for it. */
-function isAskedFor(scenario: Scenario | null, action: LearnerAction, slot: Slot): boolean {
-  const asked = [
-    ...(scenario?.checks.filter((check) => check.kind === 'action') ?? []),
-    ...(scenario?.steps.flatMap((step) => step.waitFor ?? []) ?? []),
-  ];
-  return asked.some((each) => each.action === action && (each.slot ?? slot) === slot);
-}
-
-/** A hold, a pause or a switching off that the scenario calls for. */
-export function isOrderedStop(run: Run, { slot, reading }: ChannelState): boolean {
-  if (reading.run === 'held') return isAskedFor(run.scenario, 'holdStarted', slot);
-  if (reading.run === 'paused') return isAskedFor(run.scenario, 'paused', slot);
-  return reading.run === null && isAskedFor(run.scenario, 'channelOff', slot);
 }
 
 function causeOf({ reading, alarm }: ChannelState): GapCause {
@@ -70,16 +54,19 @@ export function gapsOf(
     const stopped = channels[before.slot];
     // Switching the old syringe off is asked for in a changeover, but not before the new one runs.
     const isOrdered = slots.every((slot) => isOrderedStop(run, channels[slot]));
-    if (delivering || isOrdered || stopped.detached || finished.has(stopped) || isOver(stopped)) {
+    const byInstructor = stopped.by === 'instructor' || stopped.detached;
+    if (delivering || isOrdered || finished.has(stopped) || isOver(stopped)) {
       current = null;
-    } else if (current) {
+    } else if (current && current.byInstructor === byInstructor) {
       current.toMs = toMs;
     } else {
-      const byInstructor = stopped.by === 'instructor';
       current = { fromMs, toMs, cause: causeOf(stopped), before, byInstructor, open: false };
       gaps.push(current);
     }
   }
   if (current) current.open = true;
-  return gaps;
+  const dry = slots.flatMap((slot) => dryWindows(run, slot));
+  return gaps.filter(
+    (gap) => !dry.some(({ fromMs, toMs }) => fromMs <= gap.fromMs && gap.toMs <= toMs),
+  );
 }

@@ -5,8 +5,8 @@ import { multiply } from '@/utils/ratio';
 
 import { metIf, notReached, type Judgement, type UnmatchedOrder } from './checkResult';
 import type { Course } from './courses';
+import { isDeclined, isOrderedStop } from './expectations';
 import { isDelivering, unnamedFluid } from './flow';
-import { isOrderedStop } from './gaps';
 import type { Run } from './run';
 import type { ChannelState } from './stretches';
 
@@ -50,7 +50,7 @@ export function judgeSetAsOrdered(run: Run): Judgement {
       inForceAtEnd && kind === 'continuous' && segment === 'primary',
   );
   if (courses.length === 0) return notReached({ code: 'noOrder' });
-  const missed = courses.filter((course) => unmatched(run, course));
+  const missed = courses.filter((course) => unmatched(run, course) && !isDeclined(run, course));
   if (missed.length === 0) return metIf(true, { code: 'asOrdered' });
   if (run.ending === 'stopped' || run.ending === 'open') return notReached({ code: 'endedEarly' });
 

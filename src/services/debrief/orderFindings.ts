@@ -3,9 +3,9 @@ import { roundDose } from '@/services/clinical/dose';
 import type { CheckResult } from './checkResult';
 import { isGivenInFull, type Course, type Phase } from './courses';
 import { doseFindings, phasesAtOldRate } from './doseFindings';
+import { isDeclined, isOrderedStop } from './expectations';
 import type { Finding, FindingDetail, Severity } from './finding';
 import { HIGHEST_SHARE, roundShare } from './flow';
-import { isOrderedStop } from './gaps';
 import type { Run } from './run';
 import { totalMs } from './stretches';
 
@@ -79,7 +79,7 @@ function courseFindings(run: Run, course: Course, checks: readonly CheckResult[]
     const isLearners = firstRight.carriers.some(({ by }) => by === 'learner');
     return isLearners && !failsSetCheck(course, checks) ? [praise(run, course, firstRight)] : [];
   }
-  if (!course.inForceAtEnd) return [];
+  if (!course.inForceAtEnd || isDeclined(run, course)) return [];
   const severity = run.ending === 'completed' ? 'error' : 'note';
   return [about(course, severity, { code: 'notStarted', prescription })];
 }

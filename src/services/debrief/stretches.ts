@@ -117,8 +117,8 @@ function deliveredAt({ reading, readAtMs }: ChannelState, pumpMs: number): Volum
 }
 
 /**
- * Cuts a run at each change. A state that lasted no time is dropped, but for the last: what runs
- * when a scenario is stopped counts as running.
+ * Cuts a run at each change. A state that lasted no time is dropped, but for the first and the
+ * last: what runs at handover, or when a scenario is stopped, counts as running.
  */
 export function stretchesOf(events: readonly SessionEvent[], patient: Patient | null): Stretch[] {
   let latest = { fromMs: 0, channels: bySlot(unusedChannel) };
@@ -127,7 +127,8 @@ export function stretchesOf(events: readonly SessionEvent[], patient: Patient | 
     for (const slot of SLOTS) {
       const change = changeOf(latest.channels[slot], event);
       if (!change) continue;
-      if (event.pumpMs > latest.fromMs) {
+      const endsHandover = states.length === 1 && event.by !== 'scenario';
+      if (event.pumpMs > latest.fromMs || endsHandover) {
         latest = { fromMs: event.pumpMs, channels: { ...latest.channels } };
         states.push(latest);
       }

@@ -5,8 +5,9 @@ import { doseUnitOf } from '@/services/pump/program';
 import type { Slot } from '@/services/pump/slots';
 
 import { isGivenInFull, type Phase } from './courses';
+import { isOrderedStop } from './expectations';
 import { flowingLabel, unnamedFluid } from './flow';
-import { isOrderedStop, type Gap } from './gaps';
+import type { Gap } from './gaps';
 import type { Run } from './run';
 import { missesSecondary, type ChannelState } from './stretches';
 import { doseAt } from './trueDose';

@@ -11,10 +11,9 @@ import type { Quantity } from './finding';
 import {
   activeProgram,
   flowingLabel,
-  HIGHEST_SHARE,
   isDelivering,
-  LOWEST_SHARE,
   roleOf,
+  standingAt,
   unnamedFluid,
 } from './flow';
 import type { Run } from './run';
@@ -38,7 +37,7 @@ export interface Truths {
 }
 
 function isOffOrder({ share }: ChannelState): boolean {
-  return share !== null && (share > HIGHEST_SHARE || share < LOWEST_SHARE);
+  return share !== null && standingAt(share) !== 'right';
 }
 
 function isOtherDrug(channel: ChannelState): boolean {

@@ -107,8 +107,12 @@ export function debriefHtml(page: DebriefPage, locale: Locale): string {
   const t = wordingIn(locale).pageText;
   const { title, byline, alarms, checks, observed, moments } = page;
   const figures = page.figures.map(({ value, label }) => html`<div><b>${value}</b>${label}</div>`);
+  // Where there are several tables, those in which all agrees would only add pages.
+  const hasOneTable = page.channels.flatMap(({ tables }) => tables).length === 1;
   const channels = page.channels.map((channel) => {
-    const tables = channel.tables.map((table) => tableHtml(table, 'truths'));
+    const tables = channel.tables
+      .filter(({ disagree }) => disagree || hasOneTable)
+      .map((table) => tableHtml(table, 'truths'));
     const top = section(channel.title, channel.reached, tables);
     return html`<div class="whole">${top}</div>
       ${chartHtml(channel, locale)}`;

@@ -43,7 +43,7 @@ export interface CheckLine {
 export interface ChannelPage {
   title: string;
   reached: string;
-  tables: Table[];
+  tables: (Table & { disagree: boolean })[];
   /** Null for a run in which no time passed. */
   timeline: {
     title: string;
@@ -214,7 +214,10 @@ export function debriefPage(debrief: Debrief, facts: SessionFacts, locale: Local
     channels: channels.map((channel) => ({
       title: term('channel', { slot: channel.slot }),
       reached: t('reached', { volume: format.quantity(shownMl(channel.delivered), 'mL') }),
-      tables: channel.truths.map((truths) => truthsTable(truths, patient, locale)),
+      tables: channel.truths.map((truths) => ({
+        ...truthsTable(truths, patient, locale),
+        disagree: truths.disagree,
+      })),
       timeline: timelinePage(channel, debrief, locale),
     })),
     alarms: alarmsTable(alarms, locale),

@@ -146,6 +146,11 @@ function sentencesOf(finding: Finding, context: CheckContext, locale: Locale): S
       ];
     }
     case 'gap':
+      if (detail.cause === 'holdEnded') {
+        return [
+          t('gap.afterHold', { given: nameOf(detail.label, locale), time: duration(detail.ms) }),
+        ];
+      }
       return [
         t(detail.open && detail.ms < MS_PER_SECOND ? 'gap.now' : 'gap', {
           given: nameOf(detail.label, locale),

@@ -109,7 +109,7 @@ export const checkMessages = defineMessages({
     'anchor.holdStarted': 'el inicio de la espera',
     onSlot: '%{what} en %{slot}',
     after: '%{time} tras %{anchor}',
-    by: 'con plazo hasta %{moment}',
+    by: 'antes de que llegue %{moment}',
     within: 'en un plazo de %{time} desde %{anchor}',
     during: 'durante %{time} desde %{anchor}',
     between: 'entre %{from} y %{to}',
