@@ -40,6 +40,23 @@ export function withSecondary(bedside) {
   return bedside.enter().enter(120).confirmAndStart().accepted();
 }
 
+/** Four bags flowing at 60x, with a secondary, a bolus and a high alarm. It lasts 20 real minutes. */
+export function underFullLoad() {
+  const bedside = onSaline().attach('B').attach('C').attach('D');
+  bedside.program({
+    slot: 'B',
+    drug: icu('norepinephrine-4mg'),
+    weightKg: 80,
+    dose: 0.1,
+    vtbi: 700,
+  });
+  bedside.program({ slot: 'C', drug: icu('heparin-by-weight'), weightKg: 80, dose: 18 });
+  bedside.program({ slot: 'D', rate: 100 }).inject('D', 'complete');
+  bedside.select('A').soft('secondary').choose(null).enter(20).enter(500).confirmAndStart();
+  bedside.accepted().select('C').soft('bolus').enter(80).enter(1200).confirmAndStart();
+  return bedside.accepted().speed(60);
+}
+
 /** The Pump screen at its fullest, a page of the display at a time. */
 export const SCENES = {
   idle: () => idle(),

@@ -5,10 +5,22 @@ import Animated from 'react-native-reanimated';
 import { useGlide } from './motion';
 import { pumpColors } from './pumpColors';
 
+/** Seen from this many heights away, the open door stays clear of what is above and below it. */
+const VIEWING_DISTANCE = 15;
+
+interface DoorProps {
+  open: boolean;
+  height: number;
+  children: ReactNode;
+}
+
 /** A clear door on a hinge at its left, over the bay that holds the set or the syringe. */
-export function Door({ open, children }: { open: boolean; children: ReactNode }): ReactElement {
+export function Door({ open, height, children }: DoorProps): ReactElement {
   const glide = useGlide(220);
-  const transform = [{ perspective: 900 }, { rotateY: open ? '-76deg' : '0deg' }];
+  const transform = [
+    { perspective: height * VIEWING_DISTANCE },
+    { rotateY: open ? '-74deg' : '0deg' },
+  ];
   return (
     <View style={styles.bay}>
       {children}
@@ -38,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     borderWidth: 1,
     borderColor: pumpColors.edge,
-    backgroundColor: 'rgba(255, 255, 255, 0.26)',
+    backgroundColor: 'rgba(255, 255, 255, 0.2)',
   },
   edgeOn: { borderColor: pumpColors.control, backgroundColor: 'rgba(255, 255, 255, 0.9)' },
   latch: {

@@ -40,7 +40,7 @@ export const DripChamber = memo(function DripChamber({
     animationTimingFunction: 'ease-in' as const,
   };
   return (
-    <View style={[styles.chamber, { height }]}>
+    <View style={[styles.chamber, { height, width: Math.min(18, height * 0.7) }]}>
       {primed && <View style={styles.pool} />}
       {flowMlH > 0 && <Animated.View testID={dropTestID} style={[styles.drop, falling]} />}
     </View>
@@ -49,23 +49,22 @@ export const DripChamber = memo(function DripChamber({
 
 const styles = StyleSheet.create({
   chamber: {
-    width: 18,
     justifyContent: 'flex-end',
-    borderRadius: 6,
+    borderRadius: 5,
     borderWidth: 1,
     borderColor: pumpColors.plasticEdge,
     backgroundColor: pumpColors.plastic,
   },
   pool: {
     height: '34%',
-    borderBottomLeftRadius: 5,
-    borderBottomRightRadius: 5,
+    borderBottomLeftRadius: 4,
+    borderBottomRightRadius: 4,
     backgroundColor: pumpColors.fluid,
   },
   drop: {
     position: 'absolute',
     top: 2,
-    left: 5,
+    alignSelf: 'center',
     width: 6,
     height: 7,
     borderRadius: radius.pill,

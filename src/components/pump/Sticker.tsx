@@ -6,7 +6,7 @@ import { pumpColors } from './pumpColors';
 import { lineHeightOf, PumpText, SMALLEST_TEXT } from './PumpText';
 import { linesNeeded } from './textFit';
 
-const FRAME = 6;
+const FRAME = { across: 2, down: 8 };
 
 interface StickerProps {
   name: string;
@@ -15,14 +15,18 @@ interface StickerProps {
   maxHeight: number;
 }
 
-/** The label on a bag or a syringe. Where its words would not fit, it asks to be enlarged. */
-export function Sticker({ name, details, width, maxHeight }: StickerProps): ReactElement {
-  const room = Math.floor((maxHeight - FRAME) / lineHeightOf(SMALLEST_TEXT));
-  const needed = [name, ...details].reduce(
-    (lines, text) => lines + linesNeeded(text, SMALLEST_TEXT, width - FRAME),
+export function stickerFits({ name, details, width, maxHeight }: StickerProps): boolean {
+  const lines = [name, ...details].reduce(
+    (sum, text) => sum + linesNeeded(text, SMALLEST_TEXT, width - FRAME.across),
     0,
   );
-  if (needed > room) {
+  return lines * lineHeightOf(SMALLEST_TEXT) + FRAME.down <= maxHeight;
+}
+
+/** The label on a bag or a syringe. Where its words would not fit, it asks to be enlarged. */
+export function Sticker(sticker: StickerProps): ReactElement {
+  const { name, details, width } = sticker;
+  if (!stickerFits(sticker)) {
     return (
       <View style={[styles.sticker, styles.blank]}>
         <ZoomIn size={18} color={pumpColors.quietInk} />
@@ -49,7 +53,8 @@ const styles = StyleSheet.create({
     borderRadius: 4,
     borderWidth: 1,
     borderColor: pumpColors.edge,
-    backgroundColor: pumpColors.surface,
+    // The level shows through it.
+    backgroundColor: 'rgba(255, 255, 255, 0.8)',
   },
   blank: { paddingHorizontal: 10 },
 });

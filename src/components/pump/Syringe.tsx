@@ -3,13 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
 
+import { useFormat } from '@/services/i18n/hooks';
+
 import { useGlide } from './motion';
 import { pumpColors } from './pumpColors';
+import { PumpText, SMALLEST_TEXT } from './PumpText';
 
 /** The drawing is 60 by 200. The stopper travels down the barrel as the syringe empties. */
 const VIEW_BOX = '0 0 60 200';
 const BARREL = { top: 96, bottom: 180 };
 const TRAVEL = 74;
+/** From this height the scale has room for its numbers. */
+const NUMBERED_HEIGHT = 190;
 
 interface SyringeSize {
   height: number;
@@ -20,6 +25,15 @@ interface SyringeSize {
 function barrelOf(sizeMl: number): { x: number; width: number } {
   const width = 9 + Math.sqrt(sizeMl) * 3.9;
   return { x: 30 - width / 2, width };
+}
+
+/** The main marks of the scale, and how far down the drawing each is. */
+function scaleOf(sizeMl: number): { ml: number; y: number }[] {
+  const count = [3, 4].find((parts) => sizeMl % parts === 0) ?? 5;
+  return Array.from({ length: count }, (_, index) => ({
+    ml: (sizeMl * (index + 1)) / count,
+    y: BARREL.bottom - (TRAVEL * (index + 1)) / count,
+  }));
 }
 
 function Layer({ children }: { children: ReactNode }): ReactElement {
@@ -49,8 +63,13 @@ export function SyringeCradle({
   );
 }
 
-/** `level` is the share of the syringe's size that it holds. */
-export function Syringe({ height, sizeMl, level }: SyringeSize & { level: number }): ReactElement {
+interface SyringeProps extends SyringeSize {
+  /** The share of its size that it holds. */
+  level: number;
+  numbered: boolean;
+}
+
+export function Syringe({ height, sizeMl, level, numbered }: SyringeProps): ReactElement {
   const glide = useGlide(250);
   const translateY = ((1 - level) * TRAVEL * height) / 200;
   return (
@@ -63,6 +82,7 @@ export function Syringe({ height, sizeMl, level }: SyringeSize & { level: number
         <Plunger sizeMl={sizeMl} />
       </Animated.View>
       <Barrel sizeMl={sizeMl} />
+      {numbered && height >= NUMBERED_HEIGHT && <ScaleNumbers height={height} sizeMl={sizeMl} />}
     </>
   );
 }
@@ -89,9 +109,7 @@ const Plunger = memo(function Plunger({ sizeMl }: { sizeMl: number }): ReactElem
 
 const Barrel = memo(function Barrel({ sizeMl }: { sizeMl: number }): ReactElement {
   const { x, width } = barrelOf(sizeMl);
-  const marks = [1, 2, 3, 4, 5].map(
-    (fifth) => `M${x + width} ${BARREL.bottom - (TRAVEL * fifth) / 5}h${-width * 0.35}`,
-  );
+  const marks = scaleOf(sizeMl).map(({ y }) => `M${x + width} ${y}h${-width * 0.35}`);
   return (
     <Layer>
       <Rect
@@ -109,7 +127,22 @@ const Barrel = memo(function Barrel({ sizeMl }: { sizeMl: number }): ReactElemen
   );
 });
 
+const ScaleNumbers = memo(function ScaleNumbers({ height, sizeMl }: SyringeSize): ReactElement[] {
+  const format = useFormat();
+  return scaleOf(sizeMl).map(({ ml, y }) => (
+    <PumpText
+      key={ml}
+      size={SMALLEST_TEXT}
+      color={pumpColors.ink}
+      style={[styles.number, { top: (y * height) / 200 - 7 }]}
+    >
+      {format.number(ml)}
+    </PumpText>
+  ));
+});
+
 const styles = StyleSheet.create({
+  number: { position: 'absolute', right: '100%', width: 22, textAlign: 'right' },
   bore: {
     position: 'absolute',
     left: 0,

@@ -3,7 +3,7 @@ function emsOf(character: string): number {
   if (/[ ijl.,'’]/.test(character)) return 0.29;
   if (/[Ifrt\-/]/.test(character)) return 0.41;
   if (/[mwMW%]/.test(character)) return 0.9;
-  return /[A-Z]/.test(character) ? 0.68 : 0.58;
+  return /[A-Z]/.test(character) ? 0.66 : 0.57;
 }
 
 export function textWidth(text: string, size: number): number {

@@ -63,7 +63,7 @@ function share(arrangement: Arrangement, room: Size, gap: number): { channel: Si
       return { channel, unit: { width: channel.width, height: height - channel.height - gap } };
     }
     case 'phoneTurned': {
-      const channel = { width: clamp(width * 0.23, 150, 240), height };
+      const channel = { width: clamp(width * 0.23, 156, 240), height };
       return { channel, unit: { width: Math.min(width - channel.width - gap, 860), height } };
     }
   }

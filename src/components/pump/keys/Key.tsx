@@ -23,19 +23,29 @@ interface KeyProps extends Omit<TouchableProps, 'heldStyle'> {
   label?: string;
   labelSize?: number;
   look?: KeyLook;
+  width?: number;
 }
+
+/** The longest words need all of a key this narrow. A wider one keeps a margin around its label. */
+const NARROW_KEY = 76;
 
 /** A moulded key that sinks under the finger. */
 export function Key({
   label,
   labelSize = 13,
   look = 'plain',
+  width,
   style,
   children,
   ...touchable
 }: KeyProps): ReactElement {
+  const paddingHorizontal = Math.min(8, Math.max(0, ((width ?? 0) - NARROW_KEY) / 4));
   return (
-    <Touchable {...touchable} style={[styles.cap, looks[look], style]} heldStyle={styles.sunk}>
+    <Touchable
+      {...touchable}
+      style={[styles.cap, looks[look], { width, paddingHorizontal }, style]}
+      heldStyle={styles.sunk}
+    >
       {children}
       {label !== undefined && (
         <PumpText
@@ -70,7 +80,7 @@ const styles = StyleSheet.create({
   cap: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+
     borderRadius: 10,
     borderWidth: 1,
     borderBottomWidth: 3,

@@ -13,11 +13,14 @@ import { usePump } from '@/services/runtime/hooks';
 
 import { useChannelStatus, useShownProgram } from '../modules/useChannel';
 import { useModule } from '../useDerived';
+import { useLayout } from '../useLayout';
 import { Band, bandStyles } from './Band';
 import { Figure, FigureRow, RowNote, useRowSizes, type RowSizes } from './FigureRow';
 import { DrugTitle } from './PageTitle';
 import { mlLeft, percentDone, secondsLeft } from './progress';
 import { useDisplayType } from './useDisplayType';
+
+const WIDTH_FOR_TIME = 330;
 
 function useInfusionFigure(slot: Slot, figureOf: (infusion: Infusion) => number): number {
   return useModule(slot, ({ infusion }) => (infusion ? figureOf(infusion) : 0));
@@ -63,30 +66,39 @@ function TimeLeft({ slot }: { slot: Slot }): ReactElement | null {
 export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
   const { small, body, title } = useDisplayType();
   const { name } = useShownProgram(slot);
+  const { stateWords } = useChannelStatus(slot);
+  const isWide = useLayout().display.width >= WIDTH_FOR_TIME;
   const selected = usePump((pump) => pump.selected === slot);
   return (
     <Band accessible style={styles.summary}>
       <ChannelBadge slot={slot} size={title + 7} selected={selected} />
       <View style={bandStyles.fill}>
-        <PumpText size={name.length > 20 ? small : body} weight="semiBold" numberOfLines={1}>
-          {name}
-        </PumpText>
-        <RowNote text={useChannelStatus(slot).stateWords} />
-      </View>
-      <View style={styles.remaining}>
-        <VtbiLeft slot={slot} />
-        <TimeLeft slot={slot} />
+        <View style={styles.line}>
+          <PumpText
+            size={name.length > 20 ? small : body}
+            weight="semiBold"
+            numberOfLines={1}
+            style={bandStyles.fill}
+          >
+            {name}
+          </PumpText>
+          {isWide && <VtbiLeft slot={slot} size={body} />}
+        </View>
+        <View style={styles.line}>
+          <RowNote text={stateWords} />
+          {isWide ? <TimeLeft slot={slot} /> : <VtbiLeft slot={slot} size={small} />}
+        </View>
       </View>
       <ProgressBar slot={slot} height={2} />
     </Band>
   );
 }
 
-function VtbiLeft({ slot }: { slot: Slot }): ReactElement {
+function VtbiLeft({ slot, size }: { slot: Slot; size: number }): ReactElement {
   const term = useTranslator(clinicalMessages);
   const volume = useFormat().quantity(useInfusionFigure(slot, mlLeft), 'mL');
   return (
-    <PumpText size={useDisplayType().body} weight="medium">
+    <PumpText size={size} weight="medium">
       {`${term('field.vtbi')} ${volume}`}
     </PumpText>
   );
@@ -103,7 +115,7 @@ function ProgressBar({ slot, height }: { slot: Slot; height: number }): ReactEle
 
 const styles = StyleSheet.create({
   summary: { flex: 1, maxHeight: 72 },
-  remaining: { alignItems: 'flex-end' },
+  line: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   track: {
     position: 'absolute',
     left: 0,

@@ -7,6 +7,7 @@ import { PumpText, SMALLEST_TEXT } from '@/components/pump/PumpText';
 import type { Drug } from '@/services/clinical/drugSchema';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
+import { pumpMessages } from '@/services/i18n/messages/pump';
 import type { Slot } from '@/services/pump/slots';
 
 import { Band } from './Band';
@@ -23,7 +24,7 @@ interface PageTitleProps {
 export function PageTitle({ slot, title, detail, tag }: PageTitleProps): ReactElement {
   const type = useDisplayType();
   return (
-    <Band style={{ minHeight: type.titleHeight }}>
+    <Band style={{ minHeight: type.titleHeight, paddingVertical: 1 }}>
       {slot && <ChannelBadge slot={slot} size={type.title + 7} selected />}
       <NameAndDetail name={title} detail={detail} size={type.title} />
       {tag && (
@@ -62,9 +63,10 @@ export function DrugTitle({
   drug,
   ...rest
 }: Pick<PageTitleProps, 'slot' | 'tag'> & { drug: Drug | null }): ReactElement {
+  const t = useTranslator(pumpMessages);
   const term = useTranslator(clinicalMessages);
   const format = useFormat();
-  if (!drug) return <PageTitle {...rest} title={term('basicInfusion')} />;
+  if (!drug) return <PageTitle {...rest} title={term('basicInfusion')} detail={t('noLimits')} />;
   return <PageTitle {...rest} title={format.text(drug.name)} detail={format.strength(drug)} />;
 }
 

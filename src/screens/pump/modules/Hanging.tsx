@@ -1,13 +1,12 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CornerMark, EmptyHook } from '@/components/pump/HookMarks';
 import { pumpColors } from '@/components/pump/pumpColors';
-import { PumpText } from '@/components/pump/PumpText';
-import { Sticker } from '@/components/pump/Sticker';
+import { Sticker, stickerFits } from '@/components/pump/Sticker';
 import { Tube, TUBE_WIDTH } from '@/components/pump/Tube';
-import { radius, TOUCH_TARGET } from '@/components/theme';
+import { TOUCH_TARGET } from '@/components/theme';
 import { useTranslator } from '@/services/i18n/hooks';
 import { bedsideMessages } from '@/services/i18n/messages/bedside';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
@@ -28,6 +27,10 @@ interface HangingProps {
   height: number;
 }
 
+function labelRoom(bagWidth: number, bagHeight: number): { width: number; maxHeight: number } {
+  return { width: bagWidth - (bagWidth > 100 ? 8 : 4), maxHeight: bagHeight * 0.8 };
+}
+
 /** A pump module's bag. A secondary hangs beside it, and whichever is lower is on a hanger. */
 export const HangingBags = memo(function HangingBags({
   slot,
@@ -36,8 +39,11 @@ export const HangingBags = memo(function HangingBags({
 }: HangingProps): ReactElement {
   const hasSecondary = useModule(slot, ({ line }) => line.secondary !== null);
   const raised = useModule(slot, ({ line }) => line.secondaryRaised);
+  const label = useLabelLines(usePrinted({ slot, hook: 'primary' })?.label ?? null);
   if (!hasSecondary) {
-    const bag = { width: Math.min(width - 6, Math.max(124, height * 0.54)), height: height * 0.67 };
+    const slim = { width: Math.max(104, height * 0.52), height: height * 0.67 };
+    const isWideEnough = stickerFits({ ...label, ...labelRoom(slim.width, slim.height) });
+    const bag = isWideEnough ? slim : { ...slim, width: Math.min(width - 4, slim.width + 24) };
     return (
       <View style={[styles.bags, { height }]}>
         <HungBag slot={slot} hook="primary" {...bag} drop={HOOK} chamber={height * 0.17} />
@@ -84,10 +90,10 @@ function HungBag({ width, height, drop, chamber, ...place }: HungBagProps): Reac
           <Vacancy slot={place.slot} width={width} height={height} />
         ) : (
           <LiveBag {...place} width={width} height={height}>
-            {printed && <Label {...printed} width={width - 8} maxHeight={height * 0.72} />}
+            {printed && <Label {...printed} {...labelRoom(width, height)} />}
           </LiveBag>
         )}
-        {printed && hasSpare && <SwapMark />}
+        {printed && hasSpare && <CornerMark icon={ArrowLeftRight} />}
       </LabelControl>
       <View style={[styles.set, styles.tubing]}>
         <Tube primed={loaded && !isVacant} />
@@ -118,7 +124,7 @@ export const SyringeTag = memo(function SyringeTag({
             ) : (
               <Vacancy slot={slot} width={tagWidth} height={76} />
             )}
-            {printed && hasSpare && <SwapMark />}
+            {printed && hasSpare && <CornerMark icon={ArrowLeftRight} />}
           </LabelControl>
           <View style={styles.leader} />
         </>
@@ -141,23 +147,7 @@ function Label({
 function Vacancy({ slot, ...size }: HangingProps): ReactElement {
   const t = useTranslator(bedsideMessages);
   const type = useModule(slot, (module) => module.type);
-  return (
-    <View style={[styles.vacancy, size]}>
-      <Plus size={22} color={pumpColors.brandPressed} />
-      <PumpText centered size={13} weight="semiBold" color={pumpColors.brandPressed}>
-        {t(`choose.${type}`)}
-      </PumpText>
-    </View>
-  );
-}
-
-/** Says that a spare could take this one's place. */
-function SwapMark(): ReactElement {
-  return (
-    <View style={styles.swap}>
-      <ArrowLeftRight size={12} color={pumpColors.surface} />
-    </View>
-  );
+  return <EmptyHook {...size} label={t(`choose.${type}`)} />;
 }
 
 const styles = StyleSheet.create({
@@ -178,21 +168,4 @@ const styles = StyleSheet.create({
   callout: { alignItems: 'center', justifyContent: 'flex-end' },
   tag: { minHeight: TOUCH_TARGET, justifyContent: 'flex-end', paddingTop: 12 },
   leader: { width: 2, height: 14, backgroundColor: pumpColors.edge },
-  vacancy: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    borderRadius: 16,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: pumpColors.control,
-  },
-  swap: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    padding: 4,
-    borderRadius: radius.pill,
-    backgroundColor: pumpColors.brand,
-  },
 });

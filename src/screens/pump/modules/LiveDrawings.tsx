@@ -44,10 +44,18 @@ export function LiveChamber({ height, ...place }: Place & { height: number }): R
   );
 }
 
+/** How a syringe is drawn until a program says what size it is. */
 const USUAL_SYRINGE_ML = 50;
 
 export function LiveSyringe({ slot, height }: { slot: Slot; height: number }): ReactElement {
   const place: Place = { slot, hook: 'primary' };
-  const sizeMl = usePrinted(place)?.syringeSizeMl ?? USUAL_SYRINGE_ML;
-  return <Syringe height={height} sizeMl={sizeMl} level={useLevel(place, 100) ?? 1} />;
+  const sizeMl = usePrinted(place)?.syringeSizeMl;
+  return (
+    <Syringe
+      height={height}
+      sizeMl={sizeMl ?? USUAL_SYRINGE_ML}
+      numbered={Boolean(sizeMl)}
+      level={useLevel(place, 100) ?? 1}
+    />
+  );
 }

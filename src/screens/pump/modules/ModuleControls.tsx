@@ -56,7 +56,7 @@ export const DoorControl = memo(function DoorControl({
       style={style}
     >
       <View style={[styles.frame, isNext && styles.next, { height }]}>
-        <Door open={open}>
+        <Door open={open} height={height}>
           {type === 'pump' ? (
             <PumpingSegment height={height} loaded={loaded} air={air} />
           ) : (

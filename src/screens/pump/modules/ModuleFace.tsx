@@ -45,7 +45,7 @@ export function ModuleFace({ slot }: { slot: Slot }): ReactElement {
         </View>
       </View>
       <View style={[casing.screen, { height: screenHeight }]}>
-        <View style={[styles.readings, margins]}>
+        <View style={[styles.fill, margins, { paddingVertical: padding * 0.7 }]}>
           <PumpText size={nameSize} weight="semiBold" numberOfLines={2} style={styles.fill}>
             {name}
           </PumpText>
@@ -79,7 +79,7 @@ export function ModuleFace({ slot }: { slot: Slot }): ReactElement {
 const styles = StyleSheet.create({
   head: { height: HEAD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
-  readings: { flex: 1, paddingVertical: 4 },
+
   rate: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   status: { justifyContent: 'center' },
 });

@@ -18,7 +18,7 @@ export function columnParts({ width, height }: PumpLayout['channel']): ColumnPar
   const hangHeight = clamp(height * 0.29, 146, 290);
   const bodyHeight = height - hangHeight - TOUCH_TARGET;
   const padding = clamp((width - 70) / 11, 5, 10);
-  const screenHeight = clamp(Math.min(width, height * 0.26), 148, 200);
+  const screenHeight = clamp(Math.min(width + 8, height * 0.27), 148, 206);
   const doorHeight = bodyHeight - HEAD_HEIGHT - screenHeight - TOUCH_TARGET - 5 * padding;
   const screenWidth = width - 2 * padding;
   return { hangHeight, bodyHeight, padding, screenWidth, screenHeight, doorHeight };

@@ -67,7 +67,7 @@ export function useChannelStatus(slot: Slot): ChannelStatus {
   const segment = useModule(slot, segmentKind);
   const alarm = useDerived(
     (pump) => pump.alarms,
-    (alarms) => alarmsOn(alarms, slot)[0]?.kind,
+    (alarms) => alarmsOn(alarms, slot)[0],
   );
 
   const isQueued = state === 'running' && segment !== 'primary';
@@ -75,20 +75,21 @@ export function useChannelStatus(slot: Slot): ChannelStatus {
     ? t('onHold')
     : term(isQueued ? `segment.${segment}` : `state.${state}`);
   const stateWords = holdSeconds ? `${doing} ${format.clock(holdSeconds)}` : doing;
-  if (alarm) {
-    const { priority } = ALARM_POLICY[alarm];
+  const priority = alarm && ALARM_POLICY[alarm.kind].priority;
+  // The unit words its own alarms. They light every module, which goes on saying what it is doing.
+  if (priority && alarm.slot) {
     const { marks, ink, ground } = ALARM_LOOK[priority];
     const inKvo = state === 'kvo';
-    const words = `${marks} ${term(`alarm.${alarm}`)}${inKvo ? ` · ${doing}` : ''}`;
-    const briefWords = `${marks} ${inKvo ? doing : t(`short.${alarm}`)}`;
+    const words = `${marks} ${term(`alarm.${alarm.kind}`)}${inKvo ? ` · ${doing}` : ''}`;
+    const briefWords = `${marks} ${inKvo ? doing : t(`short.${alarm.kind}`)}`;
     return { light: priority, stateWords, words, briefWords, ink, ground };
   }
   const flows = state === 'running' || state === 'kvo';
   return {
-    light: flows ? 'running' : 'off',
+    light: priority ?? (flows ? 'running' : 'off'),
     stateWords,
     words: stateWords,
-    briefWords: doing,
+    briefWords: state === 'programming' ? t('short.programming') : doing,
     ink: flows ? pumpColors.displayRunning : pumpColors.displayText,
     ground: pumpColors.displayPanel,
   };

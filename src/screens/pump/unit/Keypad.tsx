@@ -51,7 +51,7 @@ function KeypadKey({ name, width }: { name: HardKey; width: number }): ReactElem
     testID: `key-${name.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`)}`,
     instant: isTyping(command),
     onPress: () => press(command),
-    style: { width },
+    width,
   };
 
   if (isDigit(name)) return <Key {...key} look="digit" label={name} labelSize={digitSize} />;

@@ -61,9 +61,10 @@ function SoftKeyRow({ keys }: { keys: (SoftKeyAction | 'blank')[] }): ReactEleme
             key={key.id}
             label={key.label}
             labelSize={size}
+            width={width}
             look={key.lit ? 'lit' : 'soft'}
             onPress={key.onPress}
-            style={linesNeeded(key.label, size, width - 6) > 2 ? styles.wide : styles.key}
+            style={linesNeeded(key.label, size, width * 0.86) > 2 ? styles.wide : styles.key}
           />
         ),
       )}

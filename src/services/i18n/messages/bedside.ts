@@ -24,7 +24,6 @@ export const bedsideMessages = defineMessages({
     empty: 'Empty',
     dripping: 'Dripping',
     notDripping: 'Not dripping',
-    nothingChosen: 'None chosen',
     followsProgram: 'What you program is what will hang here.',
     'choose.pump': 'Choose a bag',
     'choose.syringe': 'Choose a syringe',
@@ -41,7 +40,6 @@ export const bedsideMessages = defineMessages({
     lowered: 'Below the primary',
     traceLine: 'Trace line %{slot}',
     traceHint: 'Go from the bag to the patient. Tap each part to look at it.',
-    notLooked: 'Tap to look',
     'sound.container': 'There is fluid in it.',
     'sound.upperTubing': 'It hangs free.',
     'sound.clamp': 'It is open.',
@@ -60,10 +58,6 @@ export const bedsideMessages = defineMessages({
     'fix.lowerTubing': 'Straighten it',
     'fix.stopcock': 'Open it',
     'fix.cannula': 'Use a new cannula',
-    instructorTitle: 'For the instructor',
-    instructorWayIn:
-      'To open the Instructor Panel, hold three fingers on the screen for 2 seconds, or hold the “Training only” label at the top for 2 seconds.',
-    accept: 'I understand',
   },
   es: {
     wristband: 'Pulsera',
@@ -87,7 +81,6 @@ export const bedsideMessages = defineMessages({
     empty: 'Vacía',
     dripping: 'Gotea',
     notDripping: 'No gotea',
-    nothingChosen: 'Sin elegir',
     followsProgram: 'Aquí se colocará lo que usted programe.',
     'choose.pump': 'Elija una bolsa',
     'choose.syringe': 'Elija una jeringa',
@@ -104,7 +97,6 @@ export const bedsideMessages = defineMessages({
     lowered: 'Bajo la primaria',
     traceLine: 'Recorra la línea %{slot}',
     traceHint: 'Vaya de la bolsa al paciente. Toque cada parte para mirarla.',
-    notLooked: 'Toque para mirar',
     'sound.container': 'Tiene líquido.',
     'sound.upperTubing': 'Cuelga libre.',
     'sound.clamp': 'Está abierta.',
@@ -123,9 +115,5 @@ export const bedsideMessages = defineMessages({
     'fix.lowerTubing': 'Enderezarlo',
     'fix.stopcock': 'Abrirla',
     'fix.cannula': 'Usar otro catéter',
-    instructorTitle: 'Para el instructor',
-    instructorWayIn:
-      'Para abrir el panel del instructor, mantenga tres dedos en la pantalla 2 segundos, o mantenga pulsada 2 segundos la etiqueta «Solo para formación» de arriba.',
-    accept: 'Entendido',
   },
 });
