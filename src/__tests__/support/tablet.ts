@@ -41,6 +41,7 @@ export const termOfWork = () => [
 export async function tablet(...changes) {
   const app = await launch({ repository: (await openNodeDatabase()).repository });
   const { runtime, device } = app;
+  await runtime.settings.save({ disclaimerAccepted: true });
   for (const change of changes) await runtime.storage.commit(change);
   const desk = importDeskOf(runtime);
   const preview = async (content) => previewFile(runtime, await open(content), {}, noPause);

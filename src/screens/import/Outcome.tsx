@@ -35,7 +35,9 @@ function SheetNotes({ outcome }: { outcome: ImportOutcome }): ReactElement {
   return (
     <>
       {count > 0 && <Banner tone="caution" message={t('withoutLimits', { count })} />}
-      {outcome.hasDurationColumns && <Banner tone="neutral" message={t('intermittent')} />}
+      {outcome.readings.map((reading) => (
+        <Banner key={reading} tone="neutral" message={t(`read.${reading}`)} />
+      ))}
       {areas.length > 0 && (
         <Banner
           tone="neutral"

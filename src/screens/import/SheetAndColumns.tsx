@@ -11,6 +11,7 @@ import type { SheetPreview } from '@/services/runtime/transfer/previewFile';
 
 import { ColumnSelects } from './ColumnSelects';
 import type { ChoiceProps } from './Questions';
+import { useShowMore } from './useShowMore';
 
 type SheetProps = ChoiceProps & { preview: SheetPreview };
 
@@ -58,6 +59,7 @@ function AreaSourceSelect({ preview, choices, onChoose }: SheetProps): ReactElem
 export function ColumnsSection({ preview, ...choice }: SheetProps): ReactElement | null {
   const t = useTranslator(importMessages);
   const { layouts, areaSources } = preview;
+  const [shown, moreButton] = useShowMore(layouts);
   if (layouts.length === 0) return null;
   return (
     <Section title={t('columns')} description={t('columnsHelp')}>
@@ -66,7 +68,7 @@ export function ColumnsSection({ preview, ...choice }: SheetProps): ReactElement
           <AreaSourceSelect preview={preview} {...choice} />
         </Card>
       )}
-      {layouts.map((layout) => (
+      {shown.map((layout) => (
         <Card key={layout.key}>
           {layouts.length > 1 && (
             <Text variant="strong">{t('tableFrom', { row: String(layout.firstRow) })}</Text>
@@ -74,6 +76,7 @@ export function ColumnsSection({ preview, ...choice }: SheetProps): ReactElement
           <ColumnSelects layout={layout} {...choice} />
         </Card>
       ))}
+      {moreButton}
     </Section>
   );
 }

@@ -9,8 +9,9 @@ import { checkEntryCount } from './fileLimits';
 import { FileProblem } from './fileProblem';
 import { chooseSheets, type SheetChoice } from './layout/chooseSheets';
 import { missingFields, withChoices, type ChosenColumns } from './layout/chosenColumns';
-import { limitFields, type Layout, type UnclearColumn } from './layout/fields';
+import type { Layout, UnclearColumn } from './layout/fields';
 import { findTables, type Table } from './layout/findTables';
+import { headerMeaning } from './layout/headerMeaning';
 import { compareRows } from './merge/compareRows';
 import type { LibraryComparison, StoredLibrary } from './merge/libraryContents';
 import { stage, type Pace } from './pace';
@@ -33,9 +34,12 @@ export interface ImportContext {
   pace: Pace;
 }
 
+/** A way of reading the table that the instructor should know was taken. */
+export type Reading = 'rateAsDose' | 'durations';
+
 export interface ImportOutcome extends LibraryComparison {
   skipped: SkippedRow[];
-  hasDurationColumns: boolean;
+  readings: Reading[];
 }
 
 export interface ChosenLayout extends Layout {
@@ -61,6 +65,15 @@ function entryCount({ layout, rows }: Table): number {
   return rows.filter(
     ({ cells, isHeading }) => !isHeading && names.some((index) => cellText(cells[index]) !== ''),
   ).length;
+}
+
+function readingsOf(layouts: Layout[]): Reading[] {
+  const meanings = layouts.flatMap(({ taken }) =>
+    Object.values(taken).map(({ header }) => headerMeaning(header)),
+  );
+  const subjects = meanings.map((meaning) => meaning.kind === 'limit' && meaning.named);
+  const readings: Reading[] = subjects.includes('rate') ? ['rateAsDose'] : [];
+  return subjects.includes('duration') ? [...readings, 'durations'] : readings;
 }
 
 function inFileOrder(skipped: SkippedRow[], sheets: Sheet[]): SkippedRow[] {
@@ -104,8 +117,5 @@ export async function previewLibrary(
     skippedRow(row, '', { code: 'aboveHeader', params: {} }),
   );
   const skipped = inFileOrder([...strays, ...read.skipped, ...compared.skipped], sheets);
-  const hasDurationColumns = layouts.some(({ taken }) =>
-    limitFields('duration').some((field) => taken[field]),
-  );
-  return { ...preview, outcome: { ...compared, skipped, hasDurationColumns } };
+  return { ...preview, outcome: { ...compared, skipped, readings: readingsOf(layouts) } };
 }

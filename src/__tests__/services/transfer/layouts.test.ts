@@ -133,6 +133,15 @@ test.each([
   expect(entries).toEqual([`Adult critical care | A | ${strength} | mL/h | -/-/0.5/-`]);
 });
 
+test('rate limits that have a unit of their own are not read in the dose unit', async () => {
+  const header = 'Drug,Concentration,Dose unit,Rate units,Rate soft max,Rate hard max';
+  const preview = await previewOf(
+    lines(header, 'A,4 mg/250 mL,mg/h,mL/h,50,99', 'B,500 mL,mL/h,mL/h,50,99'),
+  );
+  expect(preview.entries).toEqual(['Adult critical care | B | 500 | mL/h | -/-/50/99']);
+  expect(preview.skips).toEqual(['2 unitMismatch']);
+});
+
 test('reads both limits of a kind from one cell', async () => {
   const file = lines(
     'Drug,Concentration,Soft limits,Hard limits',

@@ -29,6 +29,13 @@ test.each([
   expect(drugs[0].bolus).toMatchObject({ unit, ...bolus });
 });
 
+test('an empty bolus limit removes that limit, and an empty bolus unit the bolus', async () => {
+  const bolusUnder = async (header) =>
+    (await onShipped(`${HEADER},${header}`, ',Fentanyl,1000 mcg/100 mL,mcg/h,200,')).drugs[0].bolus;
+  expect(await bolusUnder('Bolus soft max (mcg)')).toMatchObject({ softMax: null, hardMax: 200 });
+  expect(await bolusUnder('Bolus unit')).toBeNull();
+});
+
 test('a limit that crosses a kept one skips the row', async () => {
   const { skips } = await onShipped(HEADER, ',Fentanyl,1000 mcg/100 mL,mcg/h,500');
   expect(skips).toEqual(['2 keptLimitOutOfOrder']);

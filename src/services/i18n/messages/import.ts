@@ -71,7 +71,8 @@ export const importMessages = defineMessages({
       one: '%{count} entry has no limits, so the pump will not warn of its dose.',
       other: '%{count} entries have no limits, so the pump will not warn of their dose.',
     },
-    intermittent:
+    'read.rateAsDose': 'The rate limits are read in each row’s dose unit.',
+    'read.durations':
       'The pump limits how long an intermittent drug runs, so its dose limits are not imported. A duration with no unit is read as minutes.',
 
     'list.skipped': 'Skipped rows',
@@ -184,7 +185,8 @@ export const importMessages = defineMessages({
       one: '%{count} entrada no tiene límites, así que la bomba no avisará de su dosis.',
       other: '%{count} entradas no tienen límites, así que la bomba no avisará de su dosis.',
     },
-    intermittent:
+    'read.rateAsDose': 'Los límites de velocidad se leen en la unidad de dosis de cada fila.',
+    'read.durations':
       'La bomba limita la duración de un fármaco intermitente, así que sus límites de dosis no se importan. Una duración sin unidad se lee en minutos.',
 
     'list.skipped': 'Filas omitidas',

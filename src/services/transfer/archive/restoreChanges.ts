@@ -23,7 +23,8 @@ export async function* restoreChanges(
   if (mode !== 'keep') {
     const fallbackId = apply.settings?.defaultCareAreaId ?? defaultId;
     const defaultCareAreaId = comparison.defaultCareAreaId ?? fallbackId;
-    yield { settings: { ...backup.preferences, defaultCareAreaId } };
+    // Whoever restores a backup has already seen the disclaimer on this device.
+    yield { settings: { ...backup.preferences, defaultCareAreaId, disclaimerAccepted: true } };
   }
 
   const { added, changed } = comparison.sessions;

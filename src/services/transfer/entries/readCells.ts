@@ -93,9 +93,9 @@ export function unitName({ kind, name }: Unit): string {
   return kind === 'concentration' ? `${name}/mL` : name;
 }
 
-/** The unit that the header, or the cell beside, gives to a column's figure. */
+/** The unit that the header, or a column of units, gives to a column's figure. */
 export function columnUnit({ row }: RowSource, column: Column): Unit | null {
-  const beside = column.unitBeside ? cellText(row.cells[column.index + 1]) : '';
+  const beside = column.unitIndex === null ? '' : cellText(row.cells[column.unitIndex]);
   return agreedUnit(knownUnit(beside, column), knownUnit(column.headerUnit, column), column);
 }
 

@@ -27,7 +27,7 @@ import { cellFault, RowFault } from './rowFault';
 // What a table has no column for is absent here, so that an update keeps the stored value.
 
 export type StatedName = Partial<Bilingual>;
-export type StatedBolus = Pick<BolusRule, 'unit'> & Partial<BolusRule>;
+export type StatedBolus = Partial<BolusRule>;
 
 export interface StatedArea {
   /** With no text, it is the default care area. */
@@ -40,7 +40,8 @@ export interface StatedEntry extends StatedDosing {
   name: StatedName;
   labelName: StatedName;
   strength: Strength;
-  bolus?: StatedBolus | null;
+  /** Null where the row says that the entry has no bolus. */
+  bolus: StatedBolus | null;
   /** Tells apart entries that are otherwise the same one. */
   copy: string;
 }
@@ -94,7 +95,7 @@ function readBolusCap(source: RowSource): BolusRule['cap'] {
   return { amount: quantity.value, unit };
 }
 
-function readBolus(source: RowSource): StatedBolus | null | undefined {
+function readBolus(source: RowSource): StatedBolus | null {
   const { taken } = source;
   const { limits, unit } = readLimits(source, 'bolus');
   const rule: Partial<BolusRule> = limits;
@@ -104,7 +105,7 @@ function readBolus(source: RowSource): StatedBolus | null | undefined {
 
   const stated = Object.values(rule);
   if (unit || stated.some((value) => value !== null)) throw new RowFault('noBolusUnit');
-  return taken.bolusUnit || stated.length > 0 ? null : undefined;
+  return taken.bolusUnit ? null : rule;
 }
 
 /** A therapy goes into the entry's name, and the label keeps the drug's plain name. */

@@ -50,9 +50,7 @@ export function withColumn(
 }
 
 export function unusedColumns({ columns, taken }: Layout): Column[] {
-  const read = Object.values(taken).flatMap(({ index, unitBeside }) =>
-    unitBeside ? [index, index + 1] : [index],
-  );
+  const read = Object.values(taken).flatMap(({ index, unitIndex }) => [index, unitIndex]);
   return columns.filter(({ index, header }) => header !== '' && !read.includes(index));
 }
 

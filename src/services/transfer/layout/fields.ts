@@ -96,8 +96,8 @@ export interface Column {
   header: string;
   /** The unit that the header gives for the figures below it, or an empty text. */
   headerUnit: string;
-  /** Whether the next column holds the unit of each figure in this one. */
-  unitBeside: boolean;
+  /** For a limit, the column that holds the unit of each of its figures. */
+  unitIndex: number | null;
 }
 
 /** A column that may hold a limit, where its header does not say which. */

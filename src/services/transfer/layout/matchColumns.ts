@@ -4,7 +4,7 @@ import { readUnit, type Unit } from '../entries/readUnit';
 import { cellText, type Cell } from '../sheets/sheet';
 import type { Column, Field, Layout, TakenColumns, UnclearColumn } from './fields';
 import { headerMeaning, namesLimit } from './headerMeaning';
-import { readHeader, type Concept } from './headerWords';
+import { isHeaderText, readHeader, type Concept } from './headerWords';
 import { matchLimits } from './matchLimits';
 
 const OTHER_DOSES: Concept[] = ['bolus', 'loading', 'foreign'];
@@ -27,20 +27,26 @@ function withUnitInBrackets(header: string, texts: string[]): string {
     : header;
 }
 
-function servesColumn(unitHeader: string, header: string): boolean {
+/** A bare "Unit" serves the limit on its left. "Rate units" serves every rate limit. */
+function servesLimit(unitHeader: string, header: string, isNext: boolean): boolean {
   const { concepts } = readHeader(header);
-  return [...readHeader(unitHeader).concepts].every(
-    (word) => word === 'unit' || concepts.has(word),
-  );
+  const words = [...readHeader(unitHeader).concepts].filter((word) => word !== 'unit');
+  const fits = words.every((word) => word === 'limit' || concepts.has(word));
+  const isOfDose = !concepts.has('bolus') && !concepts.has('duration');
+  return fits && (isNext || (isOfDose && words.some((word) => word !== 'dose')));
 }
 
-function toColumns(headers: string[], sample: Cell[][]): Column[] {
-  return headers.map((written, index) => {
-    const header = withUnitInBrackets(written, textsBelow(index, sample));
-    const next = headers[index + 1] ?? '';
-    const hasUnits = isUnitColumn(next, textsBelow(index + 1, sample));
-    const unitBeside = hasUnits && namesLimit(header) && servesColumn(next, header);
-    return { index, header, headerUnit: readHeader(header).unit, unitBeside };
+function toColumns(written: string[], sample: Cell[][]): Column[] {
+  const headers = written.map((text, index) => withUnitInBrackets(text, textsBelow(index, sample)));
+  const ofUnits = [...headers.entries()].filter(
+    ([, text]) => readHeader(text).concepts.has('unit') && isHeaderText(text),
+  );
+  return headers.map((header, index) => {
+    const serving = namesLimit(header)
+      ? ofUnits.filter(([at, text]) => at !== index && servesLimit(text, header, at === index + 1))
+      : [];
+    const [unitIndex = null] = serving.find(([at]) => at === index + 1) ?? serving[0] ?? [];
+    return { index, header, headerUnit: readHeader(header).unit, unitIndex };
   });
 }
 
@@ -64,7 +70,8 @@ function fieldOfUnits(units: Unit[], left: Column | undefined, taken: TakenColum
   const leftWords = readHeader(left?.header ?? '').concepts;
   const holds = (kind: Unit['kind']): boolean => units.some((unit) => unit.kind === kind);
   if (left && left === taken.amount && !holds('dose')) return 'amountUnit';
-  if (left?.unitBeside || OTHER_DOSES.some((word) => leftWords.has(word))) return null;
+  const servesLeft = left !== undefined && left.unitIndex === left.index + 1;
+  if (servesLeft || OTHER_DOSES.some((word) => leftWords.has(word))) return null;
   if (holds('dose')) return 'doseUnit';
   if (holds('time')) return leftWords.has('duration') ? 'durationUnit' : 'doseUnit';
   if (units.length === 0) return !left || left === taken.name ? 'careArea' : null;

@@ -1,5 +1,12 @@
 import { cellText, type Cell } from '../sheets/sheet';
-import { FIELDS, type Column, type Field, type Layout, type LimitSubject } from './fields';
+import {
+  FIELDS,
+  type Column,
+  type Field,
+  type Layout,
+  type LimitSubject,
+  type UnclearColumn,
+} from './fields';
 import { headerMeaning, namesLimit, type HeaderMeaning } from './headerMeaning';
 import { readHeader } from './headerWords';
 
@@ -52,15 +59,21 @@ function limitColumns(columns: Column[], sample: Cell[][]): LimitColumn[] {
     const meaning = headerMeaning(column.header);
     return meaning.kind === 'limit' ? [asItsCellsShow({ ...meaning, column }, sample)] : [];
   });
-  const subjects = new Set(limits.map(({ named }) => named));
+  const ofDose = limits.filter(({ named }) => named === 'dose' || named === null);
+  const namesDose = ofDose.some(({ named, certain }) => named === 'dose' && certain);
 
   return limits.flatMap((limit) => {
     // "Rate" limits are the dose's only where the table has no others.
-    if (limit.named === 'rate' && subjects.has('dose')) return [];
-    if (limit.named === 'rate' && subjects.has(null)) return [{ ...limit, certain: false }];
+    if (limit.named === 'rate' && namesDose) return [];
+    if (limit.named === 'rate' && ofDose.length > 0) return [{ ...limit, certain: false }];
     if (!mayBeOfBolus(limit, limits, columns)) return [limit];
     return [{ ...limit, certain: false, candidates: withTwins(limit.candidates, 'bolus') }];
   });
+}
+
+function withFreeCandidates(unclear: UnclearColumn, taken: Layout['taken']): UnclearColumn {
+  const candidates = unclear.candidates.filter((field) => !taken[field]);
+  return candidates.length > 0 ? { ...unclear, candidates } : unclear;
 }
 
 /** A limit is taken only from the one column that plainly names it. The rest are asked about. */
@@ -70,7 +83,7 @@ export function matchLimits(
 ): Pick<Layout, 'taken' | 'unclear'> {
   const limits = limitColumns(columns, sample);
   const taken: Layout['taken'] = {};
-  const unclear: Layout['unclear'] = [];
+  const unclear: UnclearColumn[] = [];
   for (const { column, candidates, certain } of limits) {
     const [field] = candidates;
     const rivals = limits.filter((other) => other.certain && other.candidates[0] === field);
@@ -78,5 +91,5 @@ export function matchLimits(
     else if (field && rivals.length === 1) taken[field] = column;
     else unclear.push({ column, candidates: withTwins(candidates, 'bolus') });
   }
-  return { taken, unclear };
+  return { taken, unclear: unclear.map((each) => withFreeCandidates(each, taken)) };
 }

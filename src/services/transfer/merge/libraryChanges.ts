@@ -53,7 +53,7 @@ export function libraryChanges(
     deleteCareAreas: areas[side].remove,
     careAreas: areas[side].save,
     drugs: drugs[side].save,
-    settings: newDefaultId === defaultId ? {} : { defaultCareAreaId },
+    settings: { defaultCareAreaId },
   });
   return { apply: changes('apply', newDefaultId), undo: changes('undo', defaultId) };
 }

@@ -17,10 +17,12 @@ export function mergeName(stated: StatedName, stored: Bilingual): Bilingual {
   return { en: en ?? stored.en, es: es ?? stored.es };
 }
 
-function mergeBolus(stated: StatedBolus, stored: BolusRule | null): BolusRule {
+function mergeBolus(stated: StatedBolus, stored: BolusRule | null): BolusRule | null {
+  const unit = stated.unit ?? stored?.unit;
+  if (!unit) return null;
   // Limits in another unit say nothing of this one.
-  const kept = stored?.unit === stated.unit ? stored : { ...stored, ...NO_LIMITS };
-  return { cap: null, shortestMin: null, ...kept, ...stated };
+  const kept = stored?.unit === unit ? stored : { ...stored, ...NO_LIMITS };
+  return { cap: null, shortestMin: null, ...kept, ...stated, unit };
 }
 
 export function blankEntry(entry: StatedEntry, careAreaId: string, identity: Identity): Drug {
@@ -35,7 +37,7 @@ export function mergeEntry(entry: StatedEntry, stored: Drug): Drug {
   const drug = Object.assign({ ...stored }, entry.limits);
   drug.name = mergeName(entry.name, stored.name);
   drug.labelName = mergeName(entry.labelName, stored.labelName);
-  if (entry.bolus !== undefined) drug.bolus = entry.bolus && mergeBolus(entry.bolus, stored.bolus);
+  drug.bolus = entry.bolus && mergeBolus(entry.bolus, stored.bolus);
   return drug;
 }
 
