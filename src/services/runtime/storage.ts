@@ -102,6 +102,7 @@ export function createStorage(repository: Promise<Repository>, clock: ClockPort)
       } catch (error) {
         return { saved: false, error };
       }
+      if (status.getState().writesFailing) void writer.flush();
       // It is saved, even if reading it back fails.
       await Promise.allSettled(following);
       return { saved: true };

@@ -10,7 +10,7 @@ import { createQueue } from '@/utils/queue';
 const EVENT_DELAY_MS = 100;
 const CHECKPOINT_DELAY_MS = 2000;
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 30_000;
+const LONGEST_RETRY_MS = 300_000;
 
 export interface Unwritten {
   sessions: SessionHeader[];
