@@ -11,13 +11,18 @@ function isTyping({ target }: KeyboardEvent): boolean {
 }
 
 export function createBrowserKeys(): HardwareKeysPort {
-  // A click also leaves the focus on a key. Enter must then mean ENTER, not that key once more.
-  let tabbedToControl = false;
-  addEventListener('pointerdown', () => (tabbedToControl = false), { capture: true });
-  addEventListener('keydown', ({ key }) => (tabbedToControl ||= key === 'Tab'), { capture: true });
+  // The focus stays on a control after a click on it, and while a number is typed. Enter must then
+  // mean ENTER, and not that control once more.
+  let leftBehind: Node | null = null;
+  const leave = ({ target }: Event): void => void (leftBehind = target as Node);
+  addEventListener('pointerdown', leave, { capture: true });
+  addEventListener('focusin', ({ target }) => {
+    if (!(target as Node).contains(leftBehind)) leftBehind = null;
+  });
 
   function worksFocusedControl({ key, target }: KeyboardEvent): boolean {
-    return tabbedToControl && target !== document.body && ACTIVATION_KEYS.includes(key);
+    const isControl = target instanceof HTMLElement && target.tabIndex >= 0;
+    return isControl && ACTIVATION_KEYS.includes(key) && !target.contains(leftBehind);
   }
 
   return {
@@ -25,7 +30,7 @@ export function createBrowserKeys(): HardwareKeysPort {
       function onKeyDown(event: KeyboardEvent): void {
         if (event.repeat || isShortcut(event) || isTyping(event)) return;
         if (worksFocusedControl(event) || !listener(event.key)) return;
-        tabbedToControl = false;
+        leave(event);
         event.preventDefault();
         event.stopImmediatePropagation();
       }
