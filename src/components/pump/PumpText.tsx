@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fonts, tabularFigures } from '../theme';
 
@@ -11,6 +11,9 @@ interface PumpTextProps extends TextProps {
 }
 
 export const SMALLEST_TEXT = 12;
+
+/** Without it a browser works out the direction of the text again at each change. */
+const LEFT_TO_RIGHT = Platform.select({ web: { dir: 'ltr' } });
 
 export function lineHeightOf(size: number): number {
   return Math.round(size * 1.22);
@@ -35,6 +38,7 @@ export function PumpText({
   return (
     <Text
       allowFontScaling={false}
+      {...LEFT_TO_RIGHT}
       {...rest}
       style={[
         weights[weight],

@@ -3,7 +3,6 @@ import {
   Platform,
   StyleSheet,
   View,
-  type PointerEvent,
   type StyleProp,
   type ViewProps,
   type ViewStyle,
@@ -19,6 +18,9 @@ export interface TouchableProps extends Pick<ViewProps, 'aria-label' | 'style' |
   heldStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
+
+/** A tap can be over before the next frame, and the key must still be seen to move. */
+const RISE_DELAY_MS = 50;
 
 /** A part of the device that can be pressed: once for each touch, click, key or spoken command. */
 export function Touchable({
@@ -39,24 +41,35 @@ export function Touchable({
   }, [onPress]);
 
   useEffect(() => {
+    let rising: ReturnType<typeof setTimeout> | undefined;
     key.current = {
       instant,
       act: () => latestOnPress.current(),
-      showHeld: setHeld,
+      showHeld: (down) => {
+        clearTimeout(rising);
+        if (down) setHeld(true);
+        else rising = setTimeout(setHeld, RISE_DELAY_MS, false);
+      },
       covers: ({ pageX, pageY }) => {
         const box = element.current?.getBoundingClientRect();
         if (!box) return false;
         return pageX >= box.left && pageX <= box.right && pageY >= box.top && pageY <= box.bottom;
       },
     };
-    return tracker?.add(key.current);
+    const remove = tracker?.add(key.current);
+    return () => {
+      remove?.();
+      clearTimeout(rising);
+    };
   }, [tracker, instant]);
 
-  const followMouse = ({ nativeEvent }: PointerEvent, down: boolean): void => {
-    if (nativeEvent.pointerType === 'mouse') setHeld(down);
+  // A mouse, a keyboard and most screen readers send a click. React Native's types leave these out.
+  const clickProps = {
+    onClick: () => onPress(),
+    onMouseDown: () => setHeld(true),
+    onMouseUp: () => setHeld(false),
+    onMouseLeave: () => setHeld(false),
   };
-  // A mouse, a keyboard and most screen readers send a click. React Native's types leave it out.
-  const clickProps = { onClick: () => onPress() };
 
   return (
     <View
@@ -68,9 +81,7 @@ export function Touchable({
       {...clickProps}
       onAccessibilityTap={() => onPress()}
       onTouchStart={() => key.current && tracker?.aim(key.current)}
-      onPointerDown={(event) => followMouse(event, true)}
-      onPointerUp={(event) => followMouse(event, false)}
-      onPointerLeave={(event) => followMouse(event, false)}
+
       style={[styles.touchable, style, held && heldStyle]}
     />
   );

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { casing } from '@/components/pump/casing';
+import { Pane } from '@/components/pump/Pane';
 import { ResumeOffer } from '@/screens/startup/ResumeOffer';
 import type { PumpState } from '@/services/pump/pumpState';
 import type { Slot } from '@/services/pump/slots';
@@ -47,7 +48,9 @@ export const Display = memo(function Display(): ReactElement {
       <StatusLine />
       <AlarmBanner />
       <View style={styles.fill}>
-        <Page />
+        <Pane>
+          <Page />
+        </Pane>
       </View>
       <PromptLine />
       <ResumeOffer />

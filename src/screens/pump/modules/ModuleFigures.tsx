@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
-import { figureSize, PumpText } from '@/components/pump/PumpText';
+import { Pane } from '@/components/pump/Pane';
+import { figureSize, lineHeightOf, PumpText } from '@/components/pump/PumpText';
 import { colors } from '@/components/theme';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { pumpMessages } from '@/services/i18n/messages/pump';
@@ -48,9 +49,14 @@ const LONGEST_LINE = 10.2;
 export function VolumeInfused({ slot, size, width, color }: VolumeInfusedProps): ReactElement {
   const t = useTranslator(pumpMessages);
   return (
-    <PumpText size={size} color={color}>
-      <VolumeFigure slot={slot} /> {t(width >= size * LONGEST_LINE ? 'infused' : 'infusedShort')}
-    </PumpText>
+    <View style={{ height: lineHeightOf(size) }}>
+      <Pane>
+        <PumpText size={size} color={color}>
+          <VolumeFigure slot={slot} />{' '}
+          {t(width >= size * LONGEST_LINE ? 'infused' : 'infusedShort')}
+        </PumpText>
+      </Pane>
+    </View>
   );
 }
 

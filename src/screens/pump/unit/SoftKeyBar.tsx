@@ -55,7 +55,7 @@ function SoftKeyRow({ keys }: { keys: (SoftKeyAction | 'blank')[] }): ReactEleme
     <View style={[styles.row, { height: softKeys.height, gap }]}>
       {keys.map((key, index) =>
         key === 'blank' ? (
-          <BlankKey key={index} style={styles.key} />
+          <BlankKey key={index} style={[styles.key, { width }]} />
         ) : (
           <Key
             key={key.id}
@@ -64,7 +64,9 @@ function SoftKeyRow({ keys }: { keys: (SoftKeyAction | 'blank')[] }): ReactEleme
             width={width}
             look={key.lit ? 'lit' : 'soft'}
             onPress={key.onPress}
-            style={linesNeeded(key.label, size, width * 0.86) > 2 ? styles.wide : styles.key}
+            style={
+              linesNeeded(key.label, size, width * 0.86) > 2 ? { width: width * 1.2 } : styles.key
+            }
           />
         ),
       )}
@@ -75,6 +77,5 @@ function SoftKeyRow({ keys }: { keys: (SoftKeyAction | 'blank')[] }): ReactEleme
 const styles = StyleSheet.create({
   rows: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row' },
-  key: { flex: 1 },
-  wide: { flex: 1.25 },
+  key: { flexShrink: 1 },
 });

@@ -28,6 +28,8 @@ export function softKeyRows<Key>(
   const rows = count <= room.columns ? 1 : room.rows;
   const columns = count <= usual * rows ? usual : room.columns;
   if (count > columns * rows) pinned.unshift('more');
+  // Keeping the fix's place free stops the keys from moving under a finger as an alarm begins.
+  else if (fix === null && count < columns * rows) pinned.push('blank');
 
   const perTurn = columns * rows - pinned.length;
   const start = (turns % Math.max(1, Math.ceil(keys.length / perTurn))) * perTurn;
