@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 
 import { TextField } from '@/components/form/TextField';
+import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
+import { useDiscardQuestion } from '@/components/overlay/useDiscardQuestion';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { historyMessages } from '@/services/i18n/messages/history';
@@ -20,6 +22,8 @@ export function RenameSheet({
   const history = useHistory();
   const [label, setLabel] = useState(session.label);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+  const discardQuestion = useDiscardQuestion();
   const isTooLong = label.trim().length > MAX_LABEL_LENGTH;
 
   const save = async (): Promise<void> => {
@@ -32,7 +36,7 @@ export function RenameSheet({
   return (
     <Sheet
       title={t('renameTitle')}
-      onClose={onClose}
+      onClose={label === session.label ? onClose : () => setIsLeaving(true)}
       error={hasFailed ? common('saveFailed') : undefined}
       actions={[
         { label: common('cancel'), onPress: onClose },
@@ -49,6 +53,12 @@ export function RenameSheet({
         autoFocus
         optional
       />
+      {isLeaving && (
+        <ConfirmDialog
+          {...discardQuestion}
+          onAnswer={(discards) => (discards ? onClose() : setIsLeaving(false))}
+        />
+      )}
     </Sheet>
   );
 }

@@ -24,6 +24,12 @@ export function phasesAtOldRate({ phases, atMs }: Course): Phase[] {
   return changed < 0 ? phases : phases.slice(0, changed);
 }
 
+function nextDelivery({ phases }: Course, after: Phase): Phase | undefined {
+  let index = after.index + 1;
+  while (phases[index]?.standing === 'none') index += 1;
+  return phases[index];
+}
+
 function altersDose(mismatch: Mismatch): boolean {
   return mismatch.field !== 'syringeSize' && mismatch.programmed !== null;
 }
@@ -58,11 +64,12 @@ function deviation(run: Run, course: Course, phases: Group<Phase>, isOld: boolea
   const [first] = phases;
   const carrier = first.carriers.find(({ share }) => share === null) ?? first.carriers[0];
   if (!carrier) return null;
-  const next = course.phases[(phases.at(-1) ?? first).index + 1];
+  const last = phases.at(-1) ?? first;
+  const next = nextDelivery(course, last);
   const extent: Extent = {
     ms: totalMs(phases),
     planted: !isOld && first.carriers.every(({ by }) => by === 'scenario' || by === 'instructor'),
-    open: course.inForceAtEnd && !next,
+    open: course.inForceAtEnd && last === course.phases.at(-1),
     correctedAtMs:
       next?.standing === 'right' && first.carriers.length === 1 ? next.fromMs : undefined,
   };

@@ -11,7 +11,7 @@ import { SLOTS } from '@/services/pump/slots';
 import { toMl, volumePerMs } from '@/services/pump/volume';
 import { debriefHtml } from '@/services/reports/debriefHtml';
 
-const RUNS = { numRuns: Number(process.env.DEBRIEF_RUNS ?? 25) };
+const RUNS = { numRuns: 25 };
 
 // A mark only stamps the time, so the volume since each channel's last reading has to be derived.
 const anySession = fc
