@@ -47,7 +47,10 @@ export async function hold(page: Page, points: Point[], ms = LONG_PRESS_MS): Pro
 }
 
 export async function longPress(page: Page, testId: string, ms?: number): Promise<void> {
-  await hold(page, [await centreOf(page.getByTestId(testId))], ms);
+  const target = page.getByTestId(testId);
+  // Waits until no closing dialog is in the way.
+  await target.hover({ trial: true });
+  await hold(page, [await centreOf(target)], ms);
 }
 
 /** Three fingers on the pump's display. */
