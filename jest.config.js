@@ -41,7 +41,6 @@ const onPlatform = (platform) => ({
 module.exports = {
   // No test measures time. This only ends one that hangs, and leaves room for a busy machine.
   testTimeout: 180_000,
-  workerIdleMemoryLimit: '2GB',
   projects: [
     {
       ...inNode,

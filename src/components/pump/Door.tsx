@@ -17,6 +17,8 @@ interface DoorProps {
 /** A clear door on a hinge at its left, over the bay that holds the set or the syringe. */
 export function Door({ open, height, children }: DoorProps): ReactElement {
   const glide = useGlide(220);
+  // The door is the only moving part of an idle pump, which starts sooner without Reanimated.
+  const Leaf = glide ? Animated.View : View;
   const transform = [
     { perspective: height * VIEWING_DISTANCE },
     { rotateY: open ? '-74deg' : '0deg' },
@@ -24,9 +26,9 @@ export function Door({ open, height, children }: DoorProps): ReactElement {
   return (
     <View style={styles.bay}>
       {children}
-      <Animated.View style={[styles.leaf, open && styles.edgeOn, glide, { transform }]}>
+      <Leaf style={[styles.leaf, open && styles.edgeOn, glide, { transform }]}>
         <View style={styles.latch} />
-      </Animated.View>
+      </Leaf>
     </View>
   );
 }

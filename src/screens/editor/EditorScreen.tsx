@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { InstructorPage } from '@/components/page/InstructorPage';
 import { Banner } from '@/components/ui/Banner';
@@ -26,7 +27,11 @@ export function EditorScreen(): ReactElement {
   const title = t(id ? 'editTitle' : 'newTitle');
 
   if (status === 'ready' && opened?.status === 'found') {
-    return <ScenarioForm key={opened.formId} title={title} opened={opened} onReopen={retry} />;
+    return (
+      <GestureHandlerRootView>
+        <ScenarioForm key={opened.formId} title={title} opened={opened} onReopen={retry} />
+      </GestureHandlerRootView>
+    );
   }
   return (
     <InstructorPage title={title}>

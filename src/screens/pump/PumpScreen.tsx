@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchSurface } from '@/components/pump/keys/TouchSurface';
@@ -15,6 +14,7 @@ import { Device } from './Device';
 import { pumpLayout } from './layout';
 import { createScreenStore, ScreenStoreContext } from './screenState';
 import { LayoutContext } from './useLayout';
+import { useMotionAllowed } from './useMotionAllowed';
 
 export function PumpScreen(): ReactElement {
   const [screen] = useState(createScreenStore);
@@ -38,7 +38,7 @@ export function PumpScreen(): ReactElement {
     <InstructorAccess>
       <ScreenStoreContext value={screen}>
         <LayoutContext value={layout}>
-          <MotionContext value={!useReducedMotion()}>
+          <MotionContext value={useMotionAllowed()}>
             <TouchSurface role="main" style={[styles.room, safeArea]}>
               <TopBar />
               <Device />

@@ -1,6 +1,5 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ConfirmProvider } from '@/components/overlay/ConfirmProvider';
 import { NoticeHost } from '@/components/overlay/notices';
@@ -14,12 +13,12 @@ export function RootLayout(): ReactElement | null {
   useHideNoticeOnLock();
   if (!useAppFonts()) return null;
   return (
-    <GestureHandlerRootView>
+    <>
       <ConfirmProvider>
         <Stack screenOptions={{ headerShown: false }} />
       </ConfirmProvider>
       <NoticeHost />
       <StartupMessages />
-    </GestureHandlerRootView>
+    </>
   );
 }

@@ -5,10 +5,9 @@ import type { DeviceServices } from '@/services/ports';
 
 import { clock } from './clock';
 import { haptics } from './haptics';
-import { readLocale } from './locale';
 
 /** The ports that a browser implements in one way, and iOS and Android in another. */
-export type PlatformServices = Omit<DeviceServices, 'clock' | 'haptics' | 'locale' | 'appVersion'>;
+export type PlatformServices = Omit<DeviceServices, 'clock' | 'haptics' | 'appVersion'>;
 
 // With `import`, a browser would also download and run every native library.
 const platform: { createPlatformServices(): PlatformServices } =
@@ -19,7 +18,6 @@ export function createDeviceServices(): DeviceServices {
     ...platform.createPlatformServices(),
     clock,
     haptics,
-    locale: readLocale(),
     appVersion: Constants.expoConfig?.version ?? '',
   };
 }

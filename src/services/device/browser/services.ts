@@ -3,6 +3,7 @@ import { createSecrets } from '../secrets';
 import { createBrowserAudio } from './audio';
 import { browserFiles } from './files';
 import { createBrowserKeys } from './hardwareKeys';
+import { readBrowserLocale } from './locale';
 import { browserSaltStore } from './saltStore';
 import { browserScreen } from './screen';
 import { createBrowserStorageConditions } from './storageConditions';
@@ -12,6 +13,7 @@ export function createPlatformServices(): PlatformServices {
     audio: createBrowserAudio(),
     files: browserFiles,
     secrets: createSecrets(browserSaltStore),
+    locale: readBrowserLocale(),
     screen: browserScreen,
     hardwareKeys: createBrowserKeys(),
     storageConditions: createBrowserStorageConditions(),

@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../deviceServices';
+import { readLocale } from '../locale';
 import { createSecrets } from '../secrets';
 import { createNativeAudio } from './audio';
 import { nativeFiles } from './files';
@@ -12,6 +13,7 @@ export function createPlatformServices(): PlatformServices {
     audio: createNativeAudio(),
     files: nativeFiles,
     secrets: createSecrets(nativeSaltStore),
+    locale: readLocale(),
     screen: nativeScreen,
     hardwareKeys: createNativeKeys(),
     storageConditions: nativeStorageConditions,
