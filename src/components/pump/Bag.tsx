@@ -1,14 +1,12 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useGlide } from './motion';
+import { Gliding, LEVEL_GLIDE_MS } from './Gliding';
 import { pumpColors } from './pumpColors';
 
 /** The share of a full bag's height that is air. */
 const HEADSPACE = 0.14;
-const LEVEL_GLIDE_MS = 250;
 
 interface BagProps {
   width: number;
@@ -39,9 +37,10 @@ export function Bag({ width, height, fluid, children }: BagProps): ReactElement 
 
 /** `level` is from 0 for an empty bag to 1 for a full one. */
 export function BagFluid({ level, height }: { level: number; height: number }): ReactElement {
-  const glide = useGlide(LEVEL_GLIDE_MS);
   const translateY = height * (1 - level * (1 - HEADSPACE));
-  return <Animated.View style={[styles.fluid, glide, { transform: [{ translateY }] }]} />;
+  return (
+    <Gliding durationMs={LEVEL_GLIDE_MS} style={[styles.fluid, { transform: [{ translateY }] }]} />
+  );
 }
 
 /** The eyelet, the graduations and the shine of the plastic. */

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
-import { useGlide } from './motion';
+import { Gliding } from './Gliding';
 import { pumpColors } from './pumpColors';
 
 /** Seen from this many heights away, the open door stays clear of what is above and below it. */
@@ -16,9 +15,6 @@ interface DoorProps {
 
 /** A clear door on a hinge at its left, over the bay that holds the set or the syringe. */
 export function Door({ open, height, children }: DoorProps): ReactElement {
-  const glide = useGlide(220);
-  // The door is the only moving part of an idle pump, which starts sooner without Reanimated.
-  const Leaf = glide ? Animated.View : View;
   const transform = [
     { perspective: height * VIEWING_DISTANCE },
     { rotateY: open ? '-74deg' : '0deg' },
@@ -26,9 +22,9 @@ export function Door({ open, height, children }: DoorProps): ReactElement {
   return (
     <View style={styles.bay}>
       {children}
-      <Leaf style={[styles.leaf, open && styles.edgeOn, glide, { transform }]}>
+      <Gliding durationMs={220} style={[styles.leaf, open && styles.edgeOn, { transform }]}>
         <View style={styles.latch} />
-      </Leaf>
+      </Gliding>
     </View>
   );
 }

@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { radius } from '../theme';
-import { useGlide } from './motion';
+import { Gliding } from './Gliding';
 import { pumpColors } from './pumpColors';
 
 /** The wheel is at the top while the clamp is open, and rolls down to shut it. */
 export function RollerClamp({ open, height }: { open: boolean; height: number }): ReactElement {
-  const glide = useGlide(140);
   const wheel = Math.round(height * 0.36);
   const translateY = open ? 0 : height - wheel - 8;
   return (
     <View style={[styles.body, { height, width: wheel + 8 }]}>
       <View style={styles.track} />
-      <Animated.View
+      <Gliding
+        durationMs={140}
         style={[
           styles.wheel,
           !open && styles.shut,
-          glide,
           { width: wheel, height: wheel, transform: [{ translateY }] },
         ]}
       />

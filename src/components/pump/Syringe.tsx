@@ -1,11 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useFormat } from '@/services/i18n/hooks';
 
-import { useGlide } from './motion';
+import { Gliding, LEVEL_GLIDE_MS } from './Gliding';
 import { pumpColors } from './pumpColors';
 import { PumpText, SMALLEST_TEXT } from './PumpText';
 
@@ -70,17 +69,22 @@ interface SyringeProps extends SyringeSize {
 }
 
 export function Syringe({ height, sizeMl, level, numbered }: SyringeProps): ReactElement {
-  const glide = useGlide(250);
   const translateY = ((1 - level) * TRAVEL * height) / 200;
   return (
     <>
       <Contents sizeMl={sizeMl} />
       <View style={[styles.bore, { marginHorizontal: (barrelOf(sizeMl).x * height) / 200 }]}>
-        <Animated.View style={[styles.fluid, glide, { transform: [{ translateY }] }]} />
+        <Gliding
+          durationMs={LEVEL_GLIDE_MS}
+          style={[styles.fluid, { transform: [{ translateY }] }]}
+        />
       </View>
-      <Animated.View style={[StyleSheet.absoluteFill, glide, { transform: [{ translateY }] }]}>
+      <Gliding
+        durationMs={LEVEL_GLIDE_MS}
+        style={[StyleSheet.absoluteFill, { transform: [{ translateY }] }]}
+      >
         <Plunger sizeMl={sizeMl} />
-      </Animated.View>
+      </Gliding>
       <Barrel sizeMl={sizeMl} />
       {numbered && height >= NUMBERED_HEIGHT && <ScaleNumbers height={height} sizeMl={sizeMl} />}
     </>
