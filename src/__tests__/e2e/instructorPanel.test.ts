@@ -2,6 +2,7 @@ import { INJECTABLE_ALARMS } from '@/services/pump/alarmPolicy';
 
 import { fourChannels, inScenario, onNorepinephrine } from '../support/scenes';
 import { openPump } from './support/app';
+import { cutOffTexts, doubleText } from './support/largeText';
 import { axeViolations } from './support/look';
 import { openPanel } from './support/panel';
 import { openAt } from './support/scene';
@@ -20,7 +21,7 @@ test('every alarm is injected in one tap, and its cause cleared in another', asy
   const clearCause = panel.getByRole('button', { name: /Clear cause/ });
   for (const kind of INJECTABLE_ALARMS) {
     await tap(page, `inject-D-${kind}`);
-    await clearCause.tap();
+    await clearCause.last().tap();
     expect([kind, await clearCause.count()]).toEqual([kind, 0]);
   }
 });
@@ -107,3 +108,22 @@ test('on a phone the panel and its sheets break no accessibility rule', async ()
   }
   expect(await panel.isVisible()).toBe(true);
 });
+
+test.each(['landscape', 'phone'])(
+  'the panel, the list and the log take 200%% text: %s',
+  async (size) => {
+    const page = await openAt(busyScenario(), { size, locale: 'es-ES' });
+    await openPanel(page);
+    await doubleText(page);
+    expect(await cutOffTexts(page)).toEqual([]);
+    for (const [link, content] of [
+      ['open-scenarios', 'run-scenario-1'],
+      ['open-log', 'log-events'],
+    ]) {
+      await tap(page, link);
+      await page.getByTestId(content).waitFor();
+      expect(await cutOffTexts(page)).toEqual([]);
+      await tapLabel(page, 'Atrás');
+    }
+  },
+);

@@ -16,6 +16,7 @@ test('a duplicate outlives a restart, runs in one tap, and can be deleted', asyn
   await page.getByTestId('run-scenario-15').waitFor();
   expect(await axeViolations(page)).toEqual([]);
   await tap(page, 'run-scenario-15');
+  await page.getByTestId('module-A-rate').waitFor();
   expect(await page.getByTestId('module-A-rate').innerText()).toContain('100');
   expect(await page.getByTestId('instructor-panel').count()).toBe(0);
 

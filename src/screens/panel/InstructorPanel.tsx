@@ -22,7 +22,7 @@ import { Runner } from './runner/Runner';
 import { UnitControls } from './unit/UnitControls';
 
 /** From this width the scenario stands beside the pump's controls. */
-const SIDE_BY_SIDE = 1020;
+const SIDE_BY_SIDE = 1024;
 
 export function InstructorPanel(): ReactElement {
   const title = useTranslator(accessMessages)('instructorPanel');
@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
   body: { gap: space.sm, padding: space.sm },
   stack: { gap: space.sm },
   row: { flexDirection: 'row' },
-  side: { width: '30%' },
+  side: { width: '29%' },
   share: { flex: 1 },
 });

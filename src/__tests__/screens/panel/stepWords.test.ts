@@ -34,7 +34,7 @@ test('the countdown reads 0:01 until the step fires', () => {
 
 test('a step that waits for the learner says so, and counts down once they act', () => {
   const bedside = playing(builtInScenario('septic-shock')).send({ type: 'nextStep' });
-  expect(due(bedside)).toBe('Next step comes 2 min after: infusion titrated on A');
+  expect(due(bedside)).toBe('Next step: 2 min after infusion titrated on A');
   expect(due(bedside.titrate('A', 0.3))).toBe('Next step in 2:00');
 });
 

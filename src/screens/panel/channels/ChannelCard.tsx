@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -32,8 +31,7 @@ function AttachButtons({ slot }: { slot: Slot }): ReactElement[] {
   return MODULE_TYPES.map((moduleType) => (
     <Button
       key={moduleType}
-      icon={Plus}
-      label={term(`moduleType.${moduleType}`)}
+      label={`+ ${term(`moduleType.${moduleType}`)}`}
       accessibilityLabel={t('onChannel', { action: t(`attach.${moduleType}`), slot })}
       onPress={() => send({ type: 'attach', slot, moduleType })}
       testID={`attach-${slot}-${moduleType}`}
@@ -66,6 +64,6 @@ export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  attach: { flexGrow: 1, flexBasis: 140, paddingHorizontal: 6, paddingVertical: 2 },
+  attach: { flexGrow: 1, paddingHorizontal: 2, paddingVertical: 2 },
   card: { gap: 6, padding: 6 },
 });

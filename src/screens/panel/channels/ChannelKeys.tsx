@@ -2,7 +2,7 @@ import Replace from 'lucide-react-native/icons/replace';
 import Spline from 'lucide-react-native/icons/spline';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, space } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +19,8 @@ import type { LiveAction } from '../live/LiveActionSheet';
 import { PanelKey } from '../PanelKey';
 import { useCommand } from '../useCommand';
 
-const ALARM_KEY_WIDTH = 75;
+/** A label breaks here, so that its key is as wide as its longer line at any text size. */
+const LAST_SPACE = / (?=\S+$)/;
 
 interface ChannelKeysProps {
   slot: Slot;
@@ -33,15 +34,14 @@ function AlarmKey({ slot, kind }: { slot: Slot; kind: InjectableAlarm }): ReactE
   const alarm = isLong ? t(`short.${kind}`) : term(`alarm.${kind}`);
   const send = useCommand();
   const isActive = usePump((pump) => hasAlarm(pump, slot, kind));
-  const { fontScale } = useWindowDimensions();
   return (
     <PanelKey
-      label={alarm}
+      label={alarm.replace(LAST_SPACE, '\n')}
       accessibilityLabel={t('inject', { alarm, slot })}
       lit={isActive ? toneOfAlarm(kind) : undefined}
       onPress={() => send({ type: 'injectAlarm', slot, kind, site: null })}
       testID={`inject-${slot}-${kind}`}
-      style={{ flexBasis: ALARM_KEY_WIDTH * fontScale }}
+      style={styles.alarm}
     />
   );
 }
@@ -82,5 +82,6 @@ export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement 
 
 const styles = StyleSheet.create({
   caption: { paddingTop: space.xs, paddingLeft: 2, borderTopColor: colors.line, borderTopWidth: 1 },
+  alarm: { minWidth: 75 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

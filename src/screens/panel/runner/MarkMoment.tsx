@@ -38,6 +38,6 @@ export function MarkMoment(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  note: { flexGrow: 1, flexBasis: 110 },
-  button: { paddingHorizontal: 8 },
+  note: { flexGrow: 9, flexBasis: 130 },
+  button: { flexGrow: 1, paddingHorizontal: 8 },
 });

@@ -1,0 +1,110 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { batteryPct } from '@/services/pump/power';
+
+import { builtInScenario } from '../../support/plays';
+import { advance, openPanel, press, pressButton, renderApp } from '../../support/renderApp';
+
+async function panelIn(scenarioId) {
+  const bedside = await renderApp();
+  await act(async () => bedside.runtime.session.runScenario(builtInScenario(scenarioId)));
+  await openPanel(bedside);
+  return bedside;
+}
+
+async function logged({ history, sessionId }, code) {
+  const { items } = await history.allEvents({ sessionId });
+  return items.map(({ detail }) => detail).filter((detail) => detail.code === code);
+}
+
+const typeLevel = (text) => fireEvent.changeText(screen.getByTestId('battery-level'), text);
+
+test('the instructor sees what the learner cannot', async () => {
+  const bedside = await panelIn('wrong-weight');
+  expect(screen.getByText('DOBUTamine 5 mcg/kg/min')).toBeOnTheScreen();
+  expect(screen.getByText('11 mcg/kg/min')).toBeOnTheScreen();
+  expect(screen.getByText(/the pump has 154 kg; the patient weighs 70 kg/)).toBeOnTheScreen();
+  expect(screen.getByText('Next step in 0:58')).toBeOnTheScreen();
+  await advance(bedside, 1000);
+  expect(screen.getByText('Next step in 0:57')).toBeOnTheScreen();
+});
+
+test('a half-typed battery level raises no alarm, and a wrong one changes nothing', async () => {
+  const bedside = await panelIn('air-in-line');
+  await press('power-battery');
+  for (const text of ['10', '1', '', '5', '50']) typeLevel(text);
+  expect(await logged(bedside, 'alarmRaised')).toEqual([]);
+
+  for (const text of ['500', '-1', '7.5', 'low']) {
+    typeLevel(text);
+    expect(screen.getByText('Type a whole number from 0 to 100')).toBeOnTheScreen();
+  }
+  expect(batteryPct(bedside.pump.power)).toBe(50);
+});
+
+test('a one-digit battery level applies after a pause, or as the panel closes', async () => {
+  const bedside = await panelIn('air-in-line');
+  typeLevel('8');
+  await advance(bedside, 2000);
+  expect(batteryPct(bedside.pump.power)).toBe(8);
+  typeLevel('5');
+  await press('instructor-close');
+  expect(batteryPct(bedside.pump.power)).toBe(5);
+});
+
+test('a fault in the line alarms at once, or stays silent if asked', async () => {
+  const bedside = await panelIn('battery-failure');
+  await press('fault-A');
+  await pressButton('Closed stopcock');
+  expect(bedside.channel('A').alarms).toEqual(['occlusionDown']);
+  expect(screen.getByText('Blocked: Stopcock')).toBeOnTheScreen();
+
+  await press('fault-B');
+  await press(screen.getByRole('switch', { name: /Silent at first/ }));
+  await pressButton('Shut roller clamp');
+  expect(bedside.channel('B').alarms).toEqual([]);
+  expect(bedside.pump.modules.B.line.clampOpen).toBe(false);
+});
+
+test('a cue needs words, is not lost to a stray tap, and reaches the bedside', async () => {
+  const bedside = await panelIn('air-in-line');
+  await pressButton('Cue to learner');
+  await pressButton('Show cue');
+  expect(bedside.pump.bedside.cues).toEqual([]);
+
+  fireEvent.changeText(screen.getByLabelText(/What the learner reads/), ' MAP 55 ');
+  await press(screen.getByLabelText('Close'));
+  await pressButton('Keep editing');
+  await pressButton('Show cue');
+  expect(bedside.pump.bedside.cues).toEqual([{ en: 'MAP 55', es: '' }]);
+});
+
+test('a tick outlasts Previous and closing the panel, and can be taken back', async () => {
+  const bedside = await panelIn('air-in-line');
+  const met = () => screen.getByLabelText('Met: Checks the wristband');
+  await press('scenario-next');
+  await press(met());
+  await press('scenario-previous');
+  await press('instructor-close');
+  await openPanel(bedside);
+  expect(met()).toBeChecked();
+
+  await press(met());
+  expect((await logged(bedside, 'observed')).map((tick) => tick.met)).toEqual([true, null]);
+});
+
+test('a moment is marked with or without a note', async () => {
+  const bedside = await panelIn('air-in-line');
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Looked away');
+  await pressButton('Mark this moment');
+  await pressButton('Mark this moment');
+  expect((await logged(bedside, 'marked')).map(({ note }) => note)).toEqual(['Looked away', '']);
+});
+
+test('the panel says when the log is not being saved', async () => {
+  const bedside = await panelIn('air-in-line');
+  bedside.repository.failWrites(Infinity);
+  await press('inject-A-air');
+  await advance(bedside, 5000);
+  expect(screen.getByText(/Storage is full or failing/)).toBeOnTheScreen();
+});
