@@ -10,7 +10,7 @@ import type { CheckResult } from './checkResult';
 import { judgeChecks, ratingsOf } from './checks';
 import { conductFindings } from './conductFindings';
 import { volumeDelivered } from './deliveryChecks';
-import { worstFirst, type Finding } from './finding';
+import { worstFirst, type Finding, type FindingDetail } from './finding';
 import { allGaps, gapFindings } from './gapFindings';
 import type { Gap } from './gaps';
 import { markedMoments, marksOn, type Mark } from './marks';
@@ -66,12 +66,16 @@ function findingsOf(run: Run, checks: readonly CheckResult[], gaps: readonly Gap
   ].sort(worstFirst);
 }
 
+/** An overdose that came of the wrong bag is the same time told twice. */
+function wrongMs(detail: FindingDetail): number {
+  if (detail.code === 'dose') return detail.reason === 'wrongBag' ? 0 : detail.ms;
+  return detail.code === 'wrongDrug' || detail.code === 'wrongBag' ? detail.ms : 0;
+}
+
 function wrongDoseMsOn(slot: Slot, findings: readonly Finding[]): number {
   return findings
     .filter(({ severity, slots }) => severity === 'error' && slots.includes(slot))
-    .map(({ detail }) => detail)
-    .filter((detail) => detail.code === 'dose' || detail.code === 'wrongDrug')
-    .reduce((sum, { ms }) => sum + ms, 0);
+    .reduce((sum, { detail }) => sum + wrongMs(detail), 0);
 }
 
 function figuresOf(run: Run, findings: readonly Finding[], gaps: readonly Gap[]): KeyFigures {

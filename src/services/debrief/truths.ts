@@ -68,7 +68,7 @@ function doseGiven(run: Run, channel: ChannelState): Quantity | null {
     return { value: roundDose(prescription.dose * given), unit: prescription.unit };
   }
   const exact = label && deliveredDose(prescription, label, weightKg, reading.flowMlH);
-  if (!exact || prescription.unit === 'mL/h') return null;
+  if (!exact) return null;
   return { value: share === 1 ? prescription.dose : roundDose(exact), unit: prescription.unit };
 }
 

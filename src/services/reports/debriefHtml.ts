@@ -30,6 +30,7 @@ const STYLE = `
   .checks td:nth-child(3) { width: 34%; }
   .checks .notRated, .checks .notReached { font-weight: normal; }
   .observed { columns: 2; }
+  .observed table { border-collapse: separate; border-spacing: 0; }
   .observed .checks th { width: 34%; }
   .signatures { display: flex; gap: 24pt; margin-top: 24pt; }
   .signatures div { flex: 1; border-top: 0.75pt solid; }

@@ -74,7 +74,9 @@ function figureRows(truths: Truths, patient: Patient | null, locale: Locale): Ta
   const prescription = ordered?.prescription;
   const isTypedAsOrdered =
     program.doseUnit === prescription?.unit && program.doseValue === prescription.dose;
-  const given = delivered.dose && amount(delivered.dose);
+  // A dose in mL/h is only the rate again.
+  const orderedRate = prescription?.unit === 'mL/h' ? prescription.dose : ordered?.rateMlH;
+  const given = delivered.dose && delivered.dose.unit !== 'mL/h' && amount(delivered.dose);
   const isTimed = prescription?.kind === 'timed';
   return [
     {
@@ -115,7 +117,7 @@ function figureRows(truths: Truths, patient: Patient | null, locale: Locale): Ta
     {
       head: term('field.rate'),
       cells: [
-        figure(ordered?.rateMlH, 'mL/h'),
+        figure(orderedRate, 'mL/h'),
         cell(),
         figure(program.rateMlH, 'mL/h', isWrongDose),
         figure(delivered.rateMlH, 'mL/h', isWrongDose && (isTimed || !given)),

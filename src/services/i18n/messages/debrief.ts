@@ -27,7 +27,7 @@ export const debriefMessages = defineMessages({
     noFindings: 'The record shows no error on the pump.',
     showMore: 'Show more (%{left} left)',
     andMore: 'And %{count} more: see the debrief in the app.',
-    'figure.wrongDose': 'at the wrong dose',
+    'figure.wrongDose': 'of wrong dose or drug',
     'figure.gap': 'longest stop in delivery',
     'figure.overrides': { one: 'override', other: 'overrides' },
     'figure.hardLimits': { one: 'hard-limit block', other: 'hard-limit blocks' },
@@ -122,7 +122,7 @@ export const debriefMessages = defineMessages({
     noFindings: 'El registro no muestra ningún error en la bomba.',
     showMore: 'Mostrar más (quedan %{left})',
     andMore: 'Y %{count} más: consulte el debriefing en la aplicación.',
-    'figure.wrongDose': 'con una dosis errónea',
+    'figure.wrongDose': 'de dosis o fármaco erróneos',
     'figure.gap': 'de interrupción más larga',
     'figure.overrides': {
       one: 'límite relativo sobrepasado',
