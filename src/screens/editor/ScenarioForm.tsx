@@ -84,7 +84,9 @@ export function ScenarioForm({ title, opened, onReopen }: ScenarioFormProps): Re
   }
 
   async function startOver(): Promise<void> {
-    if (await guard.confirmLeave()) onReopen();
+    if (!(await guard.confirmLeave())) return;
+    await dropDraft();
+    onReopen();
   }
 
   return (

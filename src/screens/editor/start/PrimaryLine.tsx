@@ -1,11 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { editorStartMessages } from '@/services/i18n/messages/editorStart';
 import { newContainerDraft } from '@/services/scenario/authoring/containerDraft';
-import { newProgramDraft, type ModuleDraft } from '@/services/scenario/authoring/moduleDraft';
+import {
+  isMislabelled,
+  newProgramDraft,
+  type ModuleDraft,
+} from '@/services/scenario/authoring/moduleDraft';
 
 import { AddButton } from '../AddButton';
 import { useEditor } from '../editorContext';
@@ -47,6 +52,7 @@ export function PrimaryLine({ children, ...module }: PrimaryLineProps): ReactEle
           <ProgramFields {...program} value={program.value} drugs={drugs} moduleType={type} />
         </Group>
       )}
+      {isMislabelled(module.value, drugs) && <Banner tone="caution" message={t('differs')} />}
       {(!hanging.value || !program.value || children) && (
         <Row>
           {!hanging.value && <AddButton label={t(`addHanging.${type}`)} onPress={hang} />}

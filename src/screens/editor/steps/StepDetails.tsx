@@ -48,11 +48,9 @@ export function StepDetails(step: Part<StepDraft>): ReactElement {
           />
         </Group>
       )}
-      <FieldRow minWidth={280}>
+      <FieldRow minWidth={250}>
         <BilingualField label={t('spokenCue')} optional {...field('cue')} />
         <BilingualField label={t('learnerCue')} optional {...field('learnerCue')} />
-      </FieldRow>
-      <FieldRow minWidth={280}>
         {sites.length > 0 && (
           <Select
             label={t('place')}

@@ -22,11 +22,11 @@ type Sizes = Record<Column, [number, number]>;
 
 const IN_GRID: Sizes = {
   waitFor: [116, 1],
-  offsetSec: [80, 0],
+  offsetSec: [84, 0],
   moduleSlot: [56, 0],
   event: [140, 1],
   power: [88, 0],
-  clockSpeed: [72, 0],
+  clockSpeed: [80, 0],
   cue: [180, 5],
 };
 

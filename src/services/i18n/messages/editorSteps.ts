@@ -4,7 +4,7 @@ import { defineMessages } from '../catalogue';
 export const editorStepMessages = defineMessages({
   en: {
     title: 'Steps',
-    hint: 'They fire from top to bottom, each at its time after its trigger. Type 90 or 1:30.',
+    hint: 'They fire from top to bottom, each at its time (90 or 1:30) after its trigger. A step’s three dots open its orders and other details.',
     empty: 'No steps yet. Add one to raise an alarm, give an order or speed the clock up.',
     add: 'Add step',
     step: 'Step %{position}',
@@ -43,7 +43,7 @@ export const editorStepMessages = defineMessages({
   },
   es: {
     title: 'Pasos',
-    hint: 'Ocurren de arriba abajo, cada uno a su tiempo tras el disparador. Escriba 90 o 1:30.',
+    hint: 'Ocurren de arriba abajo, cada uno a su tiempo (90 o 1:30) tras el disparador. Los tres puntos de un paso abren sus órdenes y otros detalles.',
     empty:
       'Aún no hay pasos. Añada uno para provocar una alarma, dar una orden o acelerar el reloj.',
     add: 'Añadir paso',

@@ -1,10 +1,12 @@
 import { positiveSchema, type Drug } from '@/services/clinical/drugSchema';
+import { isSameConcentration, isSameDrug, labelOf } from '@/services/clinical/label';
 import { isWeightBased } from '@/services/clinical/units';
 import { doseUnitOf, type Setting } from '@/services/pump/program';
 import type { ModuleType, Slot } from '@/services/pump/slots';
 import type { TypedNumber, Unfinished } from '@/utils/unfinished';
 
 import type { ScenarioModule, ScenarioProgram } from '../scenarioShape';
+import { scenarioDrug } from '../staging';
 import { fittedTo, newContainerDraft, usualSyringeSize } from './containerDraft';
 
 export type ModuleDraft = Unfinished<ScenarioModule>;
@@ -49,6 +51,15 @@ export function withModuleType(module: ModuleDraft, type: ModuleType): ModuleDra
     hanging: hanging && fittedTo(hanging, type),
     programmed: programmed && { ...programmed, syringeSizeMl },
   };
+}
+
+/** Whether the label and the program name different drugs, or different concentrations. */
+export function isMislabelled({ hanging, programmed }: ModuleDraft, drugs: Drug[]): boolean {
+  const [hung, chosen] = [hanging, programmed]
+    .map((user) => scenarioDrug({ drugs }, user?.drugId ?? null))
+    .map((drug) => drug && labelOf(drug));
+  if (!hung || !chosen) return false;
+  return !isSameDrug(hung.name, chosen.name) || !isSameConcentration(hung, chosen);
 }
 
 function positive(typed: TypedNumber): number | null {
