@@ -12,29 +12,17 @@ import { useRuntime, useSettings, useStorageStatus } from '@/services/runtime/ho
 
 import { BlockingMessage } from './MessageCard';
 
-function Disclaimer(): ReactElement {
+/**
+ * What must be read before the pump is used: why nothing is saved, and then the disclaimer. They
+ * share one modal, since iOS does not present another while the first is closing.
+ */
+export function StartupMessages(): ReactElement | null {
   const common = useTranslator(commonMessages);
   const t = useTranslator(startupMessages);
   const { settings } = useRuntime();
-  const onPress = (): void => void settings.save({ disclaimerAccepted: true });
-  return (
-    <BlockingMessage
-      icon={GraduationCap}
-      title={common('disclaimerTitle')}
-      actions={[{ label: t('accept'), variant: 'primary', testID: 'disclaimer-accept', onPress }]}
-    >
-      <Text>{common('disclaimer')}</Text>
-      <Banner title={t('forInstructors')} message={t('waysIn')} />
-    </BlockingMessage>
-  );
-}
-
-/** What must be read before the pump is used: why nothing is saved, and then the disclaimer. */
-export function StartupMessages(): ReactElement | null {
-  const t = useTranslator(startupMessages);
   const loaded = useStorageStatus((status) => status.loaded);
   const problem = useStorageStatus((status) => status.problem);
-  const accepted = useSettings((settings) => settings.disclaimerAccepted);
+  const accepted = useSettings(({ disclaimerAccepted }) => disclaimerAccepted);
   const [goesOnUnsaved, setGoesOnUnsaved] = useState(false);
 
   if (problem === 'openElsewhere') {
@@ -57,5 +45,16 @@ export function StartupMessages(): ReactElement | null {
       </BlockingMessage>
     );
   }
-  return loaded && !accepted ? <Disclaimer /> : null;
+  if (!loaded || accepted) return null;
+  const onPress = (): void => void settings.save({ disclaimerAccepted: true });
+  return (
+    <BlockingMessage
+      icon={GraduationCap}
+      title={common('disclaimerTitle')}
+      actions={[{ label: t('accept'), variant: 'primary', testID: 'disclaimer-accept', onPress }]}
+    >
+      <Text>{common('disclaimer')}</Text>
+      <Banner title={t('forInstructors')} message={t('waysIn')} />
+    </BlockingMessage>
+  );
 }

@@ -66,11 +66,11 @@ function ask(worker: JSHandle<Worker>, request: object): Promise<string> {
 async function withFiles<Result>(
   page: Page,
   url: string | undefined,
-  use: (worker: JSHandle<Worker>) => Promise<Result>,
+  work: (worker: JSHandle<Worker>) => Promise<Result>,
 ): Promise<Result> {
   await page.goto(new URL('manifest.json', url ?? (await appUrl())).href);
   const worker = await startWorker(page);
-  const result = await use(worker);
+  const result = await work(worker);
   await ask(worker, {});
   return result;
 }

@@ -1,0 +1,64 @@
+import { createStandInDevice } from '@dev/standIns/device';
+import { act, screen } from 'expo-router/testing-library';
+
+import { launch } from '@/__tests__/support/app';
+import { running } from '@/__tests__/support/bedside';
+import { openInstructorScreen, press, renderRoutes } from '@/__tests__/support/instructorScreens';
+import { storedSession } from '@/__tests__/support/records';
+
+async function afterCrash() {
+  const { state, events } = running({ rate: 125 });
+  const { repository } = await launch();
+  const checkpoint = { sessionId: 'cut', savedAt: 0, state };
+  await repository.commit([storedSession('cut', events), { checkpoint }]);
+  return launch({ repository });
+}
+
+test('the disclaimer names both ways in, and accepting it is stored', async () => {
+  const app = await launch();
+  await renderRoutes(app);
+  await act(() => app.runtime.settings.save({ disclaimerAccepted: false }));
+  expect(screen.getByText(/three fingers.*“Training only” label/)).toBeOnTheScreen();
+  await press('I understand');
+  expect(screen.queryByTestId('disclaimer-accept')).toBeNull();
+  expect((await launch(app)).runtime.settings.store.getState().disclaimerAccepted).toBe(true);
+});
+
+test.each([
+  ['Resume', 125],
+  ['Start afresh', undefined],
+])('"%s" answers the resume offer', async (answer, rateMlH) => {
+  const app = await afterCrash();
+  await renderRoutes(app);
+  await press(answer);
+  const { infusion } = app.runtime.session.store.getState().state.pump.modules.A;
+  expect(infusion?.primary.program.rateMlH).toBe(rateMlH);
+  expect(screen.queryByTestId('resume-session')).toBeNull();
+});
+
+test('a window with no storage says why, and lets the pump be used', async () => {
+  const device = createStandInDevice();
+  device.storageConditions.access = 'unavailable';
+  await renderRoutes(await launch({ device }));
+  expect(screen.getByText(/private window/)).toBeOnTheScreen();
+  await press('Continue without saving');
+  expect(screen.queryByText(/private window/)).toBeNull();
+});
+
+test('an error in one screen has a way back to the pump, which has run on', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation();
+  const app = await afterCrash();
+  app.runtime.session.resume();
+  function Broken() {
+    throw new Error('A broken screen');
+  }
+  await openInstructorScreen(app, '/settings', { '(instructor)/settings': Broken });
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  app.device.clock.advance(1000);
+  await press('Back to pump');
+
+  expect(screen.getByTestId('display')).toBeOnTheScreen();
+  expect(app.runtime.lock.getState().phase).toBe('locked');
+  expect(app.runtime.session.store.getState().state.pump.clock.pumpMs).toBe(1000);
+  logged.mockRestore();
+});
