@@ -4,7 +4,7 @@ import { canDose } from '@/services/clinical/dose';
 import { drugSchema } from '@/services/clinical/drugSchema';
 import { LIMIT_NAMES } from '@/services/clinical/limits';
 import { AMOUNT_UNITS, BOLUS_UNITS, DOSE_UNITS, DRUG_UNITS } from '@/services/clinical/units';
-import { hasTwinCareArea } from '@/services/library/entries';
+import { twinCareAreaIn } from '@/services/library/twins';
 
 const AWKWARD_NAMES = [
   '=SUM(A1)',
@@ -91,7 +91,7 @@ export const anyLibrary = fc
   .map(([areas, entries]) => {
     const careAreas = areas
       .map((area, at) => ({ ...area, id: `area${at}`, builtIn: false }))
-      .filter((area, at, all) => !hasTwinCareArea(area, all.slice(0, at)));
+      .filter((area, at, all) => !twinCareAreaIn(all.slice(0, at))(area));
     const drugs = entries
       .flatMap(([name, labelName, dosing, place, twinLimits]) => {
         const drug = {

@@ -21,6 +21,12 @@ export interface FieldProps {
   testID?: string;
 }
 
+interface FrameProps extends FieldProps {
+  children: ReactNode;
+  /** The id of the error or hint, for the control that it describes. */
+  noteId?: string;
+}
+
 /** The label, hint and error around any control. */
 export function Field({
   label,
@@ -30,7 +36,8 @@ export function Field({
   optional = false,
   style,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+  noteId,
+}: FrameProps): ReactElement {
   const t = useTranslator(controlMessages);
   return (
     <View style={[styles.field, style]}>
@@ -42,12 +49,12 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text variant="label" tone="danger" role="alert">
+        <Text variant="label" tone="danger" role="alert" aria-live="polite" id={noteId}>
           {error}
         </Text>
       ) : null}
       {hint && !error ? (
-        <Text variant="caption" tone="quiet">
+        <Text variant="caption" tone="quiet" id={noteId}>
           {hint}
         </Text>
       ) : null}

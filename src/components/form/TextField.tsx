@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, space, tabularFigures, TOUCH_TARGET, typography } from '../theme';
@@ -38,14 +38,18 @@ export function TextField({
   ...input
 }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const noteId = useId();
+  const note = error || hint;
   const field = { label, variant, hint, error, invalid, optional, disabled, style };
   return (
-    <Field {...field}>
+    <Field {...field} noteId={noteId}>
       <View style={boxStyle(field, focused)}>
         {leading}
         <TextInput
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={invalid || Boolean(error)}
+          aria-describedby={note ? noteId : undefined}
+          accessibilityHint={note}
           autoComplete="off"
           readOnly={disabled}
           placeholderTextColor={colors.placeholder}

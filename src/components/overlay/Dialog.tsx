@@ -16,6 +16,7 @@ import { commonMessages } from '@/services/i18n/messages/common';
 import { colors, radius, shadow, space } from '../theme';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { MODAL_PROPS } from './modalProps';
 
 /** Below this width a dialog sits at the bottom, within reach of a thumb. */
 const PHONE_WIDTH = 520;
@@ -51,14 +52,7 @@ export function Dialog({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal {...MODAL_PROPS} aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, safeArea, isPhone && styles.low]}>
           <View style={[styles.panel, { maxWidth }, tall && styles.tall]} testID={testID}>

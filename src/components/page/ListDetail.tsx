@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   list: { backgroundColor: colors.surface },
-  sideList: { width: '38%', maxWidth: 420, borderRightColor: colors.line, borderRightWidth: 1 },
+  sideList: { width: '42%', maxWidth: 420, borderRightColor: colors.line, borderRightWidth: 1 },
   hidden: { display: 'none' },
 });

@@ -11,7 +11,7 @@ import { RATE_RANGE_ML_H, WEIGHT_RANGE_KG } from '@/services/clinical/ranges';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
-import { hasTwinCareArea } from '@/services/library/entries';
+import { twinCareAreaIn } from '@/services/library/twins';
 import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
 
 import { FormName, FormNumber } from './formFields';
@@ -33,10 +33,10 @@ export function CareAreaForm({
   const listText = useTranslator(libraryMessages);
   const format = useFormat();
   const { library } = useRuntime();
-  const careAreas = useCareAreas();
+  const twinOf = twinCareAreaIn(useCareAreas());
   const isDefault = useDefaultCareAreaId() === initial.id;
   const { save, remove } = useEntryActions(onDone);
-  const schema = formSchema.refine((area) => !hasTwinCareArea(area, careAreas), {
+  const schema = formSchema.refine((area) => !twinOf(area), {
     path: ['name'],
     error: 'twinCareArea',
   });

@@ -9,11 +9,10 @@ import { RATE_RANGE_ML_H } from '@/services/clinical/ranges';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
-import { hasTwinDrug } from '@/services/library/entries';
+import { twinDrugIn } from '@/services/library/twins';
 import { sampleWeightKg } from '@/services/library/limitFigures';
 import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
 import type { Library } from '@/services/runtime/library';
-import { textIn } from '@/utils/bilingual';
 
 import { BolusSection } from './BolusSection';
 import { DoseSection } from './DoseSection';
@@ -27,13 +26,14 @@ interface DrugFormProps extends EntryFormProps<Drug> {
 }
 
 async function isDistinct(drug: Drug, library: Library): Promise<boolean> {
-  const search = textIn(drug.name, 'en');
-  if (search === '') return true;
-  // If the storage is failing, the save that follows says so.
-  const namesakes = await library
-    .allDrugs({ careAreaId: drug.careAreaId, search })
-    .catch(() => null);
-  return !hasTwinDrug(drug, namesakes?.items ?? []);
+  for (const search of Object.values(drug.name).filter(Boolean)) {
+    // If the storage is failing, the save that follows says so.
+    const namesakes = await library
+      .allDrugs({ careAreaId: drug.careAreaId, search })
+      .catch(() => null);
+    if (twinDrugIn(namesakes?.items ?? [])(drug)) return false;
+  }
+  return true;
 }
 
 export function DrugForm({

@@ -1,8 +1,8 @@
 import Delete from 'lucide-react-native/icons/delete';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, radius, space } from '@/components/theme';
+import { colors, radius, space, TOUCH_TARGET } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { lockMessages } from '@/services/i18n/messages/lock';
@@ -11,6 +11,8 @@ import { useServices } from '@/services/runtime/hooks';
 
 export const PIN_SHEET_WIDTH = 360;
 
+/** A phone on its side. */
+const SHORT_WINDOW = 480;
 const DIGITS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '0'];
 
 interface PinPadProps {
@@ -97,12 +99,13 @@ interface PinKeyProps {
 }
 
 function PinKey({ label, ...key }: PinKeyProps): ReactElement {
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   return (
     <Pressable
       {...key}
       role="button"
       aria-label={label}
-      style={({ pressed }) => [styles.key, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.key, isShort && styles.shortKey, pressed && styles.pressed]}
     />
   );
 }
@@ -134,6 +137,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
     borderRadius: radius.md,
   },
+  shortKey: { minHeight: TOUCH_TARGET },
   pressed: { backgroundColor: colors.edge },
   disabled: { opacity: 0.4 },
 });

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { builtInCareAreas, builtInDrugs } from '@/services/clinical/builtInLibrary';
 import {
   careAreaSchema,
   drugSchema,
   type CareArea,
   type Drug,
 } from '@/services/clinical/drugSchema';
+import { entriesToRestore } from '@/services/library/restore';
 import {
   joinPages,
   pagesOf,
@@ -35,7 +35,7 @@ export interface Library {
   saveCareArea(careArea: CareArea): Promise<SaveResult>;
   /** Its drugs go with it. */
   deleteCareArea(id: string): Promise<SaveResult>;
-  /** Every built-in entry returns as it was shipped, and so does a deleted built-in care area. */
+  /** Built-in entries and deleted care areas return as shipped, unless the user has a twin of one. */
   restoreBuiltIns(): Promise<SaveResult>;
 }
 
@@ -73,10 +73,11 @@ export function createLibrary({ repository, revisions, commit, onCommitted }: St
     deleteDrug: (id) => commit({ deleteDrugs: [id] }),
     saveCareArea: (careArea) => commit({ careAreas: [careArea] }),
     deleteCareArea: (id) => commit({ deleteCareAreas: [id] }),
-    restoreBuiltIns() {
-      const present = new Set(careAreas.getState().items.map(({ id }) => id));
-      const missing = builtInCareAreas().filter(({ id }) => !present.has(id));
-      return commit({ careAreas: missing, drugs: builtInDrugs() });
-    },
+    restoreBuiltIns: () =>
+      allDrugs().then(
+        ({ items }) =>
+          commit(entriesToRestore({ careAreas: careAreas.getState().items, drugs: items })),
+        (error: unknown) => ({ saved: false, error }),
+      ),
   };
 }

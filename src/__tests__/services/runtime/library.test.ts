@@ -17,7 +17,7 @@ describe('built-in entries', () => {
   test('an edit and a deletion survive a restart, until they are restored', async () => {
     const first = await liveBedside();
     await first.runtime.library.saveDrug({ ...heparin, diluentMl: 500 });
-    await first.runtime.library.saveDrug({ ...heparin, id: 'own', builtIn: false });
+    await first.runtime.library.saveDrug({ ...heparin, id: 'own', diluentMl: 100, builtIn: false });
     await first.runtime.library.deleteDrug('ICU:propofol');
 
     const { library } = (await first.crash()).runtime;

@@ -33,7 +33,7 @@ export const libraryMessages = defineMessages({
     restore: 'Restore built-in entries',
     restoreTitle: 'Restore the built-in entries?',
     restoreMessage:
-      'Built-in drugs that you changed or deleted go back to how they came, and deleted built-in care areas return. The entries that you added stay as they are.',
+      'Built-in drugs that you changed or deleted go back to how they came, and deleted built-in care areas return. The entries that you added stay as they are, and none is doubled.',
     restoreConfirm: 'Restore',
     restored: 'The built-in entries are restored',
     deleteTitle: 'Delete %{name}?',
@@ -78,7 +78,7 @@ export const libraryMessages = defineMessages({
     restore: 'Restaurar entradas incluidas',
     restoreTitle: '¿Restaurar las entradas incluidas?',
     restoreMessage:
-      'Los fármacos incluidos que haya cambiado o eliminado vuelven a su estado original, y regresan las áreas incluidas que haya eliminado. Las entradas que usted añadió no cambian.',
+      'Los fármacos incluidos que haya cambiado o eliminado vuelven a su estado original, y regresan las áreas incluidas que haya eliminado. Las entradas que usted añadió no cambian ni se duplican.',
     restoreConfirm: 'Restaurar',
     restored: 'Entradas incluidas restauradas',
     deleteTitle: '¿Eliminar %{name}?',
