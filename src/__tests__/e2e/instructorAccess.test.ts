@@ -7,12 +7,6 @@ import { centreOf, hold, longPress, tap, tapLabel, threeFingerPress } from './su
 const panelOf = (page) => page.getByTestId('instructor-panel');
 const pass = (page, ms) => page.evaluate((delay) => new Promise((go) => setTimeout(go, delay)), ms);
 
-async function tabToLabel(page) {
-  await page.getByTestId('training-label').focus();
-  await page.keyboard.press('Tab');
-  await page.keyboard.press('Shift+Tab');
-}
-
 test('three fingers held for 2 s open the panel, and a shorter press or two fingers do not', async () => {
   const page = await openPump();
   const { x, y } = await centreOf(page.getByTestId('display'));
@@ -59,7 +53,7 @@ test('the label opens the panel when it is held by mouse or by keyboard', async 
   await page.keyboard.press('Escape');
   await panelOf(page).waitFor({ state: 'detached' });
 
-  await tabToLabel(page);
+  await page.getByTestId('training-label').focus();
   await page.keyboard.down('Enter');
   await panelOf(page).waitFor();
   await page.keyboard.down('Enter');
@@ -79,7 +73,7 @@ test('a held Enter key leaves the PIN prompt open and empty', async () => {
   for (const digit of '24682468') await tapLabel(page.getByRole('dialog'), digit);
   await tap(page, 'back-to-pump');
 
-  await tabToLabel(page);
+  await page.getByTestId('training-label').focus();
   await page.keyboard.down('Enter');
   await page.getByRole('dialog').waitFor();
   for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down('Enter');

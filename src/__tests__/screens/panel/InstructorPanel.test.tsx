@@ -17,7 +17,8 @@ async function logged({ history, sessionId }, code) {
   return items.map(({ detail }) => detail).filter((detail) => detail.code === code);
 }
 
-const typeLevel = (text) => fireEvent.changeText(screen.getByTestId('battery-level'), text);
+const typeLevel = (text) =>
+  act(async () => fireEvent.changeText(screen.getByTestId('battery-level'), text));
 
 test('the instructor sees what the learner cannot', async () => {
   const bedside = await panelIn('wrong-weight');
@@ -32,11 +33,11 @@ test('the instructor sees what the learner cannot', async () => {
 test('a half-typed battery level raises no alarm, and a wrong one changes nothing', async () => {
   const bedside = await panelIn('air-in-line');
   await press('power-battery');
-  for (const text of ['10', '1', '', '5', '50']) typeLevel(text);
+  for (const text of ['10', '1', '', '5', '50']) await typeLevel(text);
   expect(await logged(bedside, 'alarmRaised')).toEqual([]);
 
   for (const text of ['500', '-1', '7.5', 'low']) {
-    typeLevel(text);
+    await typeLevel(text);
     expect(screen.getByText('Type a whole number from 0 to 100')).toBeOnTheScreen();
   }
   expect(batteryPct(bedside.pump.power)).toBe(50);
@@ -44,10 +45,10 @@ test('a half-typed battery level raises no alarm, and a wrong one changes nothin
 
 test('a one-digit battery level applies after a pause, or as the panel closes', async () => {
   const bedside = await panelIn('air-in-line');
-  typeLevel('8');
+  await typeLevel('8');
   await advance(bedside, 2000);
   expect(batteryPct(bedside.pump.power)).toBe(8);
-  typeLevel('5');
+  await typeLevel('5');
   await press('instructor-close');
   expect(batteryPct(bedside.pump.power)).toBe(5);
 });
