@@ -5,6 +5,7 @@ import type { ChannelReading } from '@/services/pump/reading';
 import type { SessionEvent } from '@/services/session/eventLog';
 import { roundHalfUp, subtract } from '@/utils/ratio';
 
+import { isSetAsOrdered } from './asOrdered';
 import { metIf, notReached, type CheckOf, type Difference, type Judgement } from './checkResult';
 import { deadlineOf } from './moments';
 import type { Run } from './run';
@@ -65,7 +66,8 @@ function differences(
   if (doseValue !== null && !isDose(check, doseValue, program)) {
     wrong.push({ field: 'dose', value: program.doseValue, unit: program.doseUnit });
   }
-  if (rateMlH !== null && program.rateMlH !== rateMlH) {
+  const isOffOrder = check.asOrdered && !isSetAsOrdered(run, check, reading);
+  if (isOffOrder || (rateMlH !== null && program.rateMlH !== rateMlH)) {
     wrong.push({ field: 'rate', value: program.rateMlH });
   }
   if (vtbiMl < (check.vtbiMinMl ?? 0) || vtbiMl > (check.vtbiMaxMl ?? Infinity)) {
@@ -120,10 +122,11 @@ export function judgeSet(run: Run, check: SetCheck): Judgement {
   if (check.from && !opens) return notReached({ code: 'neverCame', moment: check.from });
   if (!due) return notReached({ code: 'neverCame', moment: check.by });
 
-  const attempts = attemptsAt(run, check).filter(
+  const made = attemptsAt(run, check).filter(
     (attempt, index, all) =>
       attempt.wrong && (all[index + 1]?.event.seq ?? Infinity) > due.orderSeq,
   );
+  const attempts = check.asOrdered ? made.slice(-1) : made;
   const atMs = attempts.find(({ wrong }) => wrong?.length === 0)?.event.pumpMs;
   if (atMs !== undefined && opens && atMs < opens.atMs) {
     return metIf(false, { code: 'early', atMs, opensMs: opens.atMs });

@@ -33,7 +33,7 @@ const prescribedFields = {
   dose: positiveSchema,
 };
 
-const prescriptionSchema = z.discriminatedUnion('kind', [
+export const prescriptionSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('continuous'), ...prescribedFields, unit: z.enum(DOSE_UNITS) }),
   z.object({
     /** An amount over a time: 1000 mL over 8 h, 2 g over 30 min, 80 units/kg over 10 min. */

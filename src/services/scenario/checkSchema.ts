@@ -56,6 +56,8 @@ export const checkSchema = z.discriminatedUnion('kind', [
     vtbiMinMl: rangeSchema(VTBI_RANGE_ML).nullable(),
     vtbiMaxMl: rangeSchema(VTBI_RANGE_ML).nullable(),
     syringeSizeMl: syringeSizeSchema.nullable(),
+    /** For practice: only the last setting counts, and it must give what was ordered. */
+    asOrdered: z.boolean().optional(),
     from: momentSchema.nullable(),
     by: momentSchema,
   }),
