@@ -17,6 +17,10 @@ const ROUND_FIGURES = scaled([
   ...[25, 35, 45, 75, 125],
 ]);
 
+export function isRoundFigure(dose: number): boolean {
+  return ROUND_FIGURES.includes(dose);
+}
+
 function isMultiple(value: number, step: number): boolean {
   return Math.round(value * 1e4) % Math.round(step * 1e4) === 0;
 }

@@ -19,8 +19,8 @@ import { moduleTypeFor } from './entryUses';
 
 /** Below this, the pump's steps of 0.01 mL/h would move the dose by over 2%. */
 const SLOWEST_ML_H = 0.25;
-/** Where there is no hard limit, an order must be this far past the soft one to be unsafe. */
-const FAR_PAST = 3;
+/** An order just past a limit may be defensible. An unsafe one is past it by more than this. */
+const TIMES_PAST = { hard: 2, soft: 3 };
 
 /** What the entry's limits make of the order as it is written. */
 function verdictOn(brief: Brief): Verdict {
@@ -65,11 +65,13 @@ export interface Objection {
   breach: LimitBreach;
 }
 
-function objectionIn({ refusal, softLimit: breach }: Verdict): Objection | null {
+function objectionIn({ refusal, softLimit }: Verdict): Objection | null {
   if (refusal?.code === 'hardLimit') return { kind: 'hard', breach: refusal.breach };
-  if (!breach || refusal) return null;
-  const isFar = Math.max(breach.value / breach.limit, breach.limit / breach.value) >= FAR_PAST;
-  return isFar ? { kind: 'soft', breach } : null;
+  return softLimit && !refusal ? { kind: 'soft', breach: softLimit } : null;
+}
+
+function isFarPast({ kind, breach: { value, limit } }: Objection): boolean {
+  return Math.max(value / limit, limit / value) > TIMES_PAST[kind];
 }
 
 /** The limit that shows an order to be unsafe, as the pump would tell it. */
@@ -82,13 +84,15 @@ export function isPlainlyUnsafe(brief: Brief, namesakes: readonly Drug[]): boole
   const { entry, prescription, patient } = brief;
   const limits = prescription.segment === 'bolus' ? entry.bolus : entry;
   const hardLimit = entry.doseUnit === 'minutes' ? entry.hardMin : limits?.hardMax;
-  if (objectionTo(brief)?.kind !== (hardLimit ? 'hard' : 'soft')) return false;
+  const objection = objectionTo(brief);
+  if (objection?.kind !== (hardLimit ? 'hard' : 'soft') || !isFarPast(objection)) return false;
   return namesakes.every((other) => {
     const rate = orderedRate(prescription, labelOf(other), patient.weightKg);
     if (!rate) return true;
     if (prescription.segment === 'bolus') {
       return !other.bolus || objectionTo({ ...brief, entry: other }) !== null;
     }
-    return objectionIn(verdictAtRate(other, brief, roundHalfUp(rate, 6))) !== null;
+    const raised = objectionIn(verdictAtRate(other, brief, roundHalfUp(rate, 6)));
+    return raised !== null && (raised.kind === 'hard' || isFarPast(raised));
   });
 }

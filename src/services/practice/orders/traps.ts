@@ -6,18 +6,19 @@ import {
   volumeFromDose,
 } from '@/services/clinical/dose';
 import { inRange, type Range } from '@/services/clinical/ranges';
-import type { BolusUnit, DoseUnit } from '@/services/clinical/units';
+import { isWeightBased, type BolusUnit, type DoseUnit } from '@/services/clinical/units';
 import { compare, multiply, type Ratio } from '@/utils/ratio';
-import type { SeededRandom } from '@/utils/seededRandom';
 
 import type { Brief } from '../brief';
+import { ageGroupOf } from '../patients';
+import { isRoundFigure } from '../roundDoses';
 import { pickAny, withDose, type Draw } from './draw';
 
 /** The other units that prescribers use for such drugs, and the figures that they write in them. */
 const OTHER_DOSE_UNITS: Partial<Record<DoseUnit, (Range & { unit: DoseUnit })[]>> = {
   'ng/kg/min': [{ unit: 'mcg/kg/min', min: 0.01, max: 1 }],
   'mcg/kg/min': [
-    { unit: 'mcg/min', min: 1, max: 200 },
+    { unit: 'mcg/min', min: 1, max: 80 },
     { unit: 'mg/kg/h', min: 1.5, max: 12 },
   ],
   'mcg/kg/h': [{ unit: 'mg/kg/h', min: 0.01, max: 1 }],
@@ -42,7 +43,7 @@ function written(exact: Ratio, range: Range): number | null {
   return compare(exact, dose) === 0 && inRange(dose, range) ? dose : null;
 }
 
-function inOtherUnit(brief: Brief, random: SeededRandom): Brief | null {
+function inOtherUnit(brief: Brief, { area, random }: Draw): Brief | null {
   const { prescription, entry, patient } = brief;
   const given = { strength: entry, weightKg: patient.weightKg };
   if (prescription.kind === 'continuous') {
@@ -50,7 +51,11 @@ function inOtherUnit(brief: Brief, random: SeededRandom): Brief | null {
     if (!other) return null;
     const rate = rateFromDose(prescription.dose, { ...given, unit: prescription.unit });
     const dose = written(doseFromRate(rate, { ...given, unit: other.unit }), other);
-    return dose ? { ...brief, prescription: { ...prescription, dose, unit: other.unit } } : null;
+    // Only an adult is given a flat dose in place of one by weight, and then a round one.
+    const isFlat = isWeightBased(prescription.unit) && !isWeightBased(other.unit);
+    const suitsFlat = ageGroupOf(area) === 'adult' && Number.isInteger(dose);
+    if (!dose || (isFlat && !(suitsFlat && isRoundFigure(dose)))) return null;
+    return { ...brief, prescription: { ...prescription, dose, unit: other.unit } };
   }
   const other = OTHER_BOLUS_UNITS[prescription.unit];
   if (!other) return null;
@@ -64,12 +69,12 @@ export function inPounds(brief: Brief): Brief {
 }
 
 /** Writes a safe order again with its trap. An unsafe one has lost its decimal point. */
-export function withTrap(brief: Brief, { twist, random }: Draw): Brief | null {
-  switch (twist) {
+export function withTrap(brief: Brief, draw: Draw): Brief | null {
+  switch (draw.twist) {
     case 'pounds':
       return inPounds(brief);
     case 'otherUnit':
-      return inOtherUnit(brief, random);
+      return inOtherUnit(brief, draw);
     case 'unsafe':
       return withDose(brief, roundDose(multiply(brief.prescription.dose, 10)));
     default:
