@@ -17,7 +17,7 @@ const WORDING = [service('i18n'), service('reports')];
 
 const MAY_IMPORT = {
   ...Object.fromEntries(CORE.map((folder) => [folder, coreBefore(folder)])),
-  [service('library')]: [...coreBefore(service('pump')), service('transfer')],
+  [service('library')]: coreBefore(service('pump')),
   [service('lock')]: ['src/utils'],
   [service('records')]: [...CORE, service('lock')],
   [service('i18n')]: UNWORDED,

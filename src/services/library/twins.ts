@@ -1,5 +1,6 @@
 import type { CareArea, Drug } from '@/services/clinical/drugSchema';
-import { entryKeys, indexBy, nameKeys } from '@/services/transfer/merge/identity';
+
+import { entryKeys, indexBy, nameKeys } from './identity';
 
 /** Twins are two entries that neither a learner nor an import could tell apart. */
 type TwinFinder<Entry> = (entry: Entry) => Entry | undefined;

@@ -2,6 +2,7 @@ import type { CareArea, Drug } from '@/services/clinical/drugSchema';
 import type { Locale } from '@/services/i18n/locale';
 import { columnMessages } from '@/services/i18n/messages/libraryColumns';
 import { plainNumber } from '@/services/i18n/numberFormat';
+import { entryKeys } from '@/services/library/identity';
 import { csvFile, csvRows, type CsvCell } from '@/services/reports/csv';
 import { LANGUAGES, type Language } from '@/utils/bilingual';
 import { groupBy } from '@/utils/groupBy';
@@ -9,7 +10,6 @@ import { readNumber, type DecimalMark } from '@/utils/readNumber';
 
 import { FURTHER_FIELDS, TEMPLATE_FIELDS, type Field, type Layout } from './layout/fields';
 import { layoutKey } from './layout/matchColumns';
-import { entryKeys } from './merge/identity';
 import type { LibraryContents } from './merge/libraryContents';
 import type { Pace } from './pace';
 

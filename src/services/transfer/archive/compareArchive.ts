@@ -1,8 +1,8 @@
 import { builtInCareAreas, builtInDrugs } from '@/services/clinical/builtInLibrary';
+import { entryKeys, indexBy, nameKeys, pairUp } from '@/services/library/identity';
 import type { Session } from '@/services/records/sessionSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 
-import { entryKeys, indexBy, nameKeys, pairUp } from '../merge/identity';
 import {
   libraryChanges,
   writesFor,

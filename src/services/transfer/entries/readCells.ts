@@ -1,10 +1,10 @@
 import type { Range } from '@/services/clinical/ranges';
 import { foldText, type Language } from '@/utils/bilingual';
 import { readNumber, type DecimalMark, type NumberReading } from '@/utils/readNumber';
+import { remembered } from '@/utils/remembered';
 
 import type { Column, Field, TakenColumns } from '../layout/fields';
 import type { TableRow } from '../layout/findTables';
-import { remembered } from '../remembered';
 import { cellText } from '../sheets/sheet';
 import { readUnit, type Unit } from './readUnit';
 import { cellFault, excerpt, RowFault } from './rowFault';

@@ -6,8 +6,8 @@ import type {
   TimeUnit,
 } from '@/services/clinical/units';
 import { foldText } from '@/utils/bilingual';
+import { remembered } from '@/utils/remembered';
 
-import { remembered } from '../remembered';
 import { wordList } from '../wordList';
 
 export type Unit =

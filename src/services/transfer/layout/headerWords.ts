@@ -1,7 +1,7 @@
 import { foldText } from '@/utils/bilingual';
+import { remembered } from '@/utils/remembered';
 
 import { readUnit } from '../entries/readUnit';
-import { remembered } from '../remembered';
 import { wordList } from '../wordList';
 
 const SPELLINGS = {

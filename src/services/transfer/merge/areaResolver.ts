@@ -1,9 +1,9 @@
 import type { CareArea } from '@/services/clinical/drugSchema';
 import { blankCareArea } from '@/services/library/entries';
+import { indexBy, nameKeys, pairUp } from '@/services/library/identity';
 
 import type { StatedArea } from '../entries/readEntry';
 import type { StatedRow } from '../entries/readRows';
-import { indexBy, nameKeys, pairUp } from './identity';
 import type { StoredLibrary } from './libraryContents';
 import { mergeName } from './mergeEntry';
 import type { NewIdentities } from './newIdentities';

@@ -1,4 +1,5 @@
 import type { CareArea, Drug } from '@/services/clinical/drugSchema';
+import { entryKeys, indexBy, nameKeys, pairUp } from '@/services/library/identity';
 import { groupBy } from '@/utils/groupBy';
 
 import type { StatedEntry } from '../entries/readEntry';
@@ -7,7 +8,6 @@ import { skippedRow, type SkippedRow, type SkipReason } from '../entries/rowFaul
 import type { TableRow } from '../layout/findTables';
 import { forEachPaced, stage, type Pace } from '../pace';
 import { areaResolver } from './areaResolver';
-import { entryKeys, indexBy, nameKeys, pairUp } from './identity';
 import { compareById, isSame, type LibraryComparison, type StoredLibrary } from './libraryContents';
 import { blankEntry, entryFault, mergeEntry } from './mergeEntry';
 import { newIdentities } from './newIdentities';

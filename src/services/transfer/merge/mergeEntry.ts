@@ -1,11 +1,11 @@
 import { drugSchema, type BolusRule, type Drug } from '@/services/clinical/drugSchema';
 import { limitsOutOfOrder, NO_LIMITS, type Limits } from '@/services/clinical/limits';
 import { blankDrug } from '@/services/library/entries';
+import { nameKeys } from '@/services/library/identity';
 import { NO_TEXT, type Bilingual } from '@/utils/bilingual';
 
 import type { StatedBolus, StatedEntry, StatedName } from '../entries/readEntry';
 import type { SkipReason } from '../entries/rowFault';
-import { nameKeys } from './identity';
 import type { Identity } from './newIdentities';
 
 /** A file with both languages sets both. One that only spells a stored name anew changes none. */

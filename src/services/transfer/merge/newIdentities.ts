@@ -1,6 +1,6 @@
 import { builtInCareAreas, builtInDrugs } from '@/services/clinical/builtInLibrary';
+import { entryKeys, indexBy, nameKeys } from '@/services/library/identity';
 
-import { entryKeys, indexBy, nameKeys } from './identity';
 import type { LibraryContents } from './libraryContents';
 
 export interface Identity {

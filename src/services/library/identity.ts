@@ -3,8 +3,7 @@ import type { Drug } from '@/services/clinical/drugSchema';
 import { canConvert, convertAmount, DRUG_UNITS } from '@/services/clinical/units';
 import { foldText, type Bilingual } from '@/utils/bilingual';
 import { roundHalfUp } from '@/utils/ratio';
-
-import { remembered } from '../remembered';
+import { remembered } from '@/utils/remembered';
 
 type Identified = Pick<Drug, 'careAreaId' | 'doseUnit'> & Strength & { name: Partial<Bilingual> };
 
