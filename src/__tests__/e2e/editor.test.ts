@@ -135,6 +135,19 @@ test('Tab moves along a row, and Enter down a column', async () => {
   expect(await focusedLabel(page)).toBe('Step 2, Time offset');
 });
 
+test('a long grid draws only the rows near the view, and Enter still reaches each one', async () => {
+  const page = await openInEditor(scenarioWithSteps(50));
+  await stepCell(page, 1, 'Cue').tap();
+  await stepRow(page, 50).waitFor({ state: 'detached' });
+  for (let row = 1; row < 50; row++) await page.keyboard.press('Enter');
+  expect(await focusedLabel(page)).toBe('Step 50, Cue');
+  await stepRow(page, 1).waitFor({ state: 'detached' });
+
+  await centre(page.getByText('Step 25', { exact: true }));
+  await untilInView(stepCell(page, 21, 'Cue'));
+  await untilInView(stepCell(page, 29, 'Cue'));
+});
+
 test('a draft survives a reload, with what was half typed, until it is discarded', async () => {
   const page = await newScenarioWithSteps(['1:']);
   await field(page, 'Length (min)').fill('7,,5');

@@ -67,7 +67,7 @@ export function ScenarioForm({ title, opened, onReopen }: ScenarioFormProps): Re
   const common = useTranslator(commonMessages);
   const { back } = useInstructorNavigation();
   const editor = useNewEditor(opened);
-  const { attach, onScroll } = editor.scroller;
+  const { attach, onScroll, onLayout } = editor.scroller;
   const isChanged = useStore(editor.store, ({ draft }) => draft !== original);
   const isFaulty = useStore(editor.store, ({ faults }) => faults.length > 0);
   const dropDraft = useStoredDraft(editor.store, draftKey);
@@ -107,7 +107,9 @@ export function ScenarioForm({ title, opened, onReopen }: ScenarioFormProps): Re
         )}
         <EditorContext value={editor}>
           <FaultMarkerContext value={faultMarker}>
-            <Sections />
+            <View style={styles.sections} onLayout={onLayout}>
+              <Sections />
+            </View>
           </FaultMarkerContext>
         </EditorContext>
       </PageScroll>
@@ -116,6 +118,7 @@ export function ScenarioForm({ title, opened, onReopen }: ScenarioFormProps): Re
 }
 
 const styles = StyleSheet.create({
+  sections: { gap: space.xl },
   outcome: {
     padding: space.sm,
     backgroundColor: colors.surface,

@@ -18,29 +18,43 @@ export interface Edges {
 export interface Scroller {
   attach: (view: ScrollView | null) => void;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** For when the form's height changes, which also moves what is in view. */
+  onLayout: () => void;
+  /** Returns the function that ends the watch. */
+  watch: (onMoved: () => void) => () => void;
   offset: () => number;
   scrollBy: (distance: number) => void;
   /** In the window's coordinates. */
   edges: () => Promise<Edges>;
 }
 
-function edgesOf(view: Pick<NativeMethods, 'measureInWindow'> | null | undefined): Promise<Edges> {
+export type Measurable = Pick<NativeMethods, 'measureInWindow'>;
+
+export function edgesOf(view: Measurable | null | undefined): Promise<Edges> {
   return new Promise((resolve) => {
     if (!view) return resolve({ top: 0, bottom: 0 });
     view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height }));
   });
 }
 
-/** A handle on the form's scroll view. Scrolling draws nothing again. */
+/** A handle on the form's scroll view. */
 export function createScroller(): Scroller {
   let view: ScrollView | null = null;
   let offset = 0;
+  const watchers = new Set<() => void>();
+  const tellWatchers = (): void => watchers.forEach((onMoved) => onMoved());
   return {
     attach(attached) {
       view = attached;
     },
     onScroll({ nativeEvent }) {
       offset = nativeEvent.contentOffset.y;
+      tellWatchers();
+    },
+    onLayout: tellWatchers,
+    watch(onMoved) {
+      watchers.add(onMoved);
+      return () => void watchers.delete(onMoved);
     },
     offset: () => offset,
     scrollBy: (distance) => view?.scrollTo({ y: Math.max(0, offset + distance), animated: false }),

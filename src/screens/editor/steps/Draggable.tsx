@@ -10,23 +10,22 @@ import { Text } from '@/components/ui/Text';
 import { shiftOf, type RowDrag } from './rowDrag';
 
 interface RowProps {
-  id: string;
   index: number;
   drag: RowDrag;
 }
 
 /** A row's number, by which it is dragged. The move buttons do the same without a drag. */
-export const DragHandle = memo(function DragHandle({ id, index, drag }: RowProps): ReactElement {
+export const DragHandle = memo(function DragHandle({ index, drag }: RowProps): ReactElement {
   const pan = useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
         // Sooner than the page's own scrolling, which would otherwise take the touch.
         .minDistance(1)
-        .onStart(({ absoluteY, translationY }) => drag.pickUp(id, absoluteY - translationY))
+        .onStart(({ absoluteY, translationY }) => drag.pickUp(index, absoluteY - translationY))
         .onUpdate(({ absoluteY }) => drag.moveTo(absoluteY))
         .onEnd((_event, finished) => drag.letGo(finished)),
-    [drag, id],
+    [drag, index],
   );
   return (
     <GestureDetector gesture={pan}>
@@ -38,13 +37,18 @@ export const DragHandle = memo(function DragHandle({ id, index, drag }: RowProps
   );
 });
 
-export function DraggableRow(props: RowProps & { children: ReactNode }): ReactElement {
-  const { id, index, drag, children } = props;
+interface DraggableRowProps extends RowProps {
+  onHeight: (height: number) => void;
+  children: ReactNode;
+}
+
+export function DraggableRow(props: DraggableRowProps): ReactElement {
+  const { index, drag, onHeight, children } = props;
   const translateY = useStore(drag.store, (state) => shiftOf(state.drag, index));
   const isHeld = useStore(drag.store, (state) => state.drag?.from === index);
   return (
     <View
-      onLayout={({ nativeEvent }) => drag.noteHeight(id, nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={[isHeld && styles.held, translateY !== 0 && { transform: [{ translateY }] }]}
     >
       {children}

@@ -17,6 +17,7 @@ import { StepButtons } from './StepButtons';
 import { StepCell, type RowProps } from './StepCell';
 import { StepDetails } from './StepDetails';
 import { CellFaults, StepSummary } from './StepNotes';
+import { WindowedRow } from './WindowedRow';
 
 function StepFields({ value, ...row }: RowProps & { value: StepDraft }): ReactElement {
   const { index, grid, layout } = row;
@@ -34,7 +35,7 @@ function StepFields({ value, ...row }: RowProps & { value: StepDraft }): ReactEl
       grid.change(changed);
     },
   };
-  const handle = <DragHandle id={value.id} index={index} drag={grid.drag} />;
+  const handle = <DragHandle index={index} drag={grid.drag} />;
   const buttons = (
     <StepButtons
       index={index}
@@ -46,32 +47,35 @@ function StepFields({ value, ...row }: RowProps & { value: StepDraft }): ReactEl
   const cells = COLUMNS.map((column) => (
     <StepCell key={column} column={column} step={step} {...row} />
   ));
+  const name = t('step', { position: index + 1 });
   const isCard = layout.kind === 'cards';
 
   return (
-    <View
-      ref={marker}
-      role="group"
-      aria-label={t('step', { position: index + 1 })}
-      style={[styles.step, isCard ? styles.card : styles.row, faults.length > 0 && styles.faulty]}
-    >
-      <View style={styles.line}>
-        {handle}
-        {layout.kind === 'oneLine' && cells}
-        {layout.kind === 'twoLines' ? cells.slice(0, -1) : buttons}
-      </View>
-      {layout.kind === 'twoLines' && (
-        <View style={[styles.line, styles.below, styles.indented]}>
-          {cells.at(-1)}
-          {buttons}
+    <WindowedRow {...row} name={name} alwaysDrawn={faults.length > 0}>
+      <View
+        ref={marker}
+        role="group"
+        aria-label={name}
+        style={[styles.step, isCard ? styles.card : styles.row, faults.length > 0 && styles.faulty]}
+      >
+        <View style={styles.line}>
+          {handle}
+          {layout.kind === 'oneLine' && cells}
+          {layout.kind === 'twoLines' ? cells.slice(0, -1) : buttons}
         </View>
-      )}
-      {isCard && <View style={styles.fields}>{cells}</View>}
-      <View style={!isCard && styles.indented}>
-        <CellFaults {...step} />
-        {showsDetails ? <StepDetails {...step} /> : <StepSummary step={value} />}
+        {layout.kind === 'twoLines' && (
+          <View style={[styles.line, styles.below, styles.indented]}>
+            {cells.at(-1)}
+            {buttons}
+          </View>
+        )}
+        {isCard && <View style={styles.fields}>{cells}</View>}
+        <View style={!isCard && styles.indented}>
+          <CellFaults {...step} />
+          {showsDetails ? <StepDetails {...step} /> : <StepSummary step={value} />}
+        </View>
       </View>
-    </View>
+    </WindowedRow>
   );
 }
 
@@ -79,7 +83,11 @@ export const StepRow = memo(function StepRow(row: RowProps): ReactElement | null
   const step = useDraft(({ steps }) => steps[row.index]);
   if (!step) return null;
   return (
-    <DraggableRow id={step.id} index={row.index} drag={row.grid.drag}>
+    <DraggableRow
+      index={row.index}
+      drag={row.grid.drag}
+      onHeight={(height) => row.grid.noteHeight(step.id, height)}
+    >
       <StepFields {...row} value={step} />
     </DraggableRow>
   );

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, space, TOUCH_TARGET } from '@/components/theme';
 import { Card } from '@/components/ui/Card';
@@ -15,6 +15,7 @@ import { COLUMNS, useGridLayout, type GridLayout } from './gridLayout';
 import { BUTTONS_WIDTH } from './StepButtons';
 import { createStepGrid } from './stepGrid';
 import { StepRow } from './StepRow';
+import { TextScaleGauge } from './TextScaleGauge';
 import { useStepOptions } from './useStepOptions';
 
 /** Each cell has its own label for a screen reader, so this is for the eye alone. */
@@ -41,18 +42,27 @@ export function StepsSection(): ReactElement {
   const editor = useEditor();
   const [grid] = useState(() => createStepGrid(editor));
   const ids = useStepIds();
-  const layout = useGridLayout();
+  const { fontScale, height } = useWindowDimensions();
+  const [textScale, setTextScale] = useState(fontScale);
+  const layout = useGridLayout(textScale);
   const options = useStepOptions();
   const isGrid = layout.kind !== 'cards';
+  const { attach, update } = grid.window;
+
+  useEffect(() => editor.scroller.watch(update), [editor.scroller, update]);
+  useEffect(() => void update(), [update, ids, height]);
 
   return (
     <Section title={t('title')} description={t(ids.length > 0 ? 'hint' : 'empty')}>
+      <TextScaleGauge onScale={setTextScale} />
       {ids.length > 0 && (
         <Card flush style={!isGrid && styles.bare}>
           {isGrid && <ColumnHeadings {...layout} />}
-          {ids.map((id, index) => (
-            <StepRow key={id} index={index} grid={grid} layout={layout} options={options} />
-          ))}
+          <View ref={attach} collapsable={false}>
+            {ids.map((id, index) => (
+              <StepRow key={id} index={index} grid={grid} layout={layout} options={options} />
+            ))}
+          </View>
         </Card>
       )}
       <AddButton label={t('add')} count={ids.length} limit={MAX_STEPS} onPress={grid.add} />

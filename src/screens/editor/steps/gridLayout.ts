@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 
-import { useWideLayout } from '@/components/page/useWideLayout';
+import { WIDE_LAYOUT } from '@/components/theme';
 
 export const COLUMNS = [
   'waitFor',
@@ -45,16 +45,16 @@ export interface GridLayout {
   cells: Record<Column, ViewStyle>;
 }
 
-export function useGridLayout(): GridLayout {
-  const { fontScale } = useWindowDimensions();
-  const isGrid = useWideLayout();
-  const fitsOneLine = useWideLayout(ONE_LINE);
+export function useGridLayout(textScale: number): GridLayout {
+  const { width } = useWindowDimensions();
+  const isGrid = width >= WIDE_LAYOUT * textScale;
+  const fitsOneLine = width >= ONE_LINE * textScale;
   return useMemo(() => {
     const styles = COLUMNS.map((column) => {
-      const [width, flexGrow] = (isGrid ? IN_GRID : IN_CARD)[column];
-      return [column, { flexBasis: width * fontScale, flexGrow, flexShrink: 1 }];
+      const [least, flexGrow] = (isGrid ? IN_GRID : IN_CARD)[column];
+      return [column, { flexBasis: least * textScale, flexGrow, flexShrink: 1 }];
     });
     const lines = fitsOneLine ? 'oneLine' : 'twoLines';
     return { kind: isGrid ? lines : 'cards', cells: Object.fromEntries(styles) };
-  }, [fontScale, isGrid, fitsOneLine]);
+  }, [textScale, isGrid, fitsOneLine]);
 }

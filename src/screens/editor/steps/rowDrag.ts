@@ -16,15 +16,14 @@ export interface Drag {
 
 export interface RowDrag {
   store: StoreApi<{ drag: Drag | null }>;
-  noteHeight: (id: string, height: number) => void;
   /** A finger's place is in the window's coordinates. */
-  pickUp: (id: string, fingerY: number) => void;
+  pickUp: (from: number, fingerY: number) => void;
   moveTo: (fingerY: number) => void;
   letGo: (dropped: boolean) => void;
 }
 
 interface Rows {
-  ids: () => string[];
+  heights: () => number[];
   move: (from: number, to: number) => void;
 }
 
@@ -57,7 +56,6 @@ function edgeScroll(fingerY: number, { top, bottom }: Edges): number {
 
 export function createRowDrag(rows: Rows, scroller: Scroller): RowDrag {
   const store = createStore<{ drag: Drag | null }>(() => ({ drag: null }));
-  const heightOf = new Map<string, number>();
   let grip: { from: number; startY: number; heights: number[] } | null = null;
   let fingerY = 0;
 
@@ -86,12 +84,9 @@ export function createRowDrag(rows: Rows, scroller: Scroller): RowDrag {
 
   return {
     store,
-    noteHeight: (id, height) => void heightOf.set(id, height),
-    pickUp(id, y) {
-      const ids = rows.ids();
-      const heights = ids.map((each) => heightOf.get(each) ?? 0);
+    pickUp(from, y) {
       fingerY = y;
-      grip = { from: ids.indexOf(id), startY: y + scroller.offset(), heights };
+      grip = { from, startY: y + scroller.offset(), heights: rows.heights() };
       void scrollWhileHeld();
     },
     moveTo(y) {

@@ -9,12 +9,15 @@ import {
 
 import { editDraft, type Editor } from '../editorContext';
 import { createRowDrag, type RowDrag } from './rowDrag';
+import { createRowWindow, type RowWindow } from './rowWindow';
 
 export type TypedColumn = 'offsetSec' | 'cue';
 
 /** All that a row can do to the grid. It never changes, so typing in one row draws no other. */
 export interface StepGrid {
   drag: RowDrag;
+  window: RowWindow;
+  noteHeight: (id: string, height: number) => void;
   add: () => void;
   change: (step: StepDraft) => void;
   duplicate: (index: number) => void;
@@ -31,12 +34,16 @@ export function createStepGrid({ store, newId, scroller }: Editor): StepGrid {
     cue: new Map(),
   };
   const ids = (): string[] => store.getState().draft.steps.map(({ id }) => id);
+  const heightOf = new Map<string, number>();
+  const heights = (): number[] => ids().map((id) => heightOf.get(id) ?? 0);
   const edit = (change: (steps: StepDraft[]) => StepDraft[]): void =>
     editDraft(store, ({ steps }) => ({ steps: change(steps) }));
   const move = (from: number, to: number): void => edit((steps) => withStepMoved(steps, from, to));
 
   return {
-    drag: createRowDrag({ ids, move }, scroller),
+    drag: createRowDrag({ heights, move }, scroller),
+    window: createRowWindow(heights, scroller),
+    noteHeight: (id, height) => void heightOf.set(id, height),
     add: () => edit((steps) => withNewStep(steps, newId())),
     change: (step) => edit((steps) => steps.map((each) => (each.id === step.id ? step : each))),
     duplicate: (index) => edit((steps) => withStepCopied(steps, index, newId)),

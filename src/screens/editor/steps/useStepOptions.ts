@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import type { Option } from '@/components/form/option';
-import { useTranslator } from '@/services/i18n/hooks';
+import { useLocale } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { editorStepMessages } from '@/services/i18n/messages/editorSteps';
-import type { Translator } from '@/services/i18n/translator';
+import { translator, type Translator } from '@/services/i18n/translator';
 import { INJECTABLE_ALARMS } from '@/services/pump/alarmPolicy';
 import { CLOCK_SPEEDS } from '@/services/pump/clock';
 import { SILENT_FAULTS } from '@/services/pump/commands';
@@ -51,11 +51,12 @@ function eventOptions(
 
 /** What each column offers, built once for all the rows. */
 export function useStepOptions(): StepOptions {
-  const t = useTranslator(editorStepMessages);
-  const term = useTranslator(clinicalMessages);
+  const locale = useLocale();
   const slots = useSlots();
   const triggers = useTriggers();
   return useMemo(() => {
+    const t = translator(editorStepMessages, locale);
+    const term = translator(clinicalMessages, locale);
     const start = { value: triggerKey(null), label: t('start'), description: t('startHint') };
     const same = { value: 'unchanged', label: EMPTY_CELL, description: t('unchanged') } as const;
     return {
@@ -68,5 +69,5 @@ export function useStepOptions(): StepOptions {
       power: [same, ...POWER_SOURCES.map((value) => ({ value, label: term(`power.${value}`) }))],
       clockSpeed: [same, ...CLOCK_SPEEDS.map((value) => ({ value, label: `${value}x` }))],
     };
-  }, [t, term, slots, triggers]);
+  }, [locale, slots, triggers]);
 }

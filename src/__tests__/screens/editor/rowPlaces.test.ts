@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { landingIndex, shiftOf } from '@/screens/editor/steps/rowDrag';
+import { rowsBetween } from '@/screens/editor/steps/rowWindow';
 
 const sum = (heights) => heights.reduce((total, height) => total + height, 0);
 
@@ -14,6 +15,15 @@ test.each([
   [-31, 0],
 ])('the second of four uneven rows, dragged %i points, lands at index %i', (distance, index) => {
   expect(landingIndex([60, 60, 200, 60], 1, distance)).toBe(index);
+});
+
+test.each([
+  [-500, -10, 0, -1],
+  [0, 61, 0, 1],
+  [130, 140, 2, 2],
+  [380, 900, 4, 3],
+])('between %i and %i points lie the rows %i to %i', (top, bottom, first, last) => {
+  expect(rowsBetween([60, 60, 200, 60], top, bottom)).toEqual({ first, last });
 });
 
 test('the rows that make way are drawn where they will be after the drop', () => {
