@@ -85,9 +85,11 @@ function enterStart(scenario) {
   wristband.type('True weight (kg)', patient.weightKg);
   wristband.press(patient.weightUnit);
   form.write('Handover', handover);
+  form.press('Patient and handover');
   modules.forEach((module) => enterModule(module, scenario));
   form.press('Orders');
   enterOrders(form, orders, scenario);
+  form.press('Orders');
   form.press('Spares');
   spares.forEach((spare, index) =>
     enterContainer(form.add('Add spare', `Spare ${index + 1}`), spare, scenario),
@@ -107,6 +109,7 @@ function enterStep(part, step, scenario) {
   part.write('Cue that you speak', step.cue);
   part.write('Cue shown to the learner', step.learnerCue);
   enterOrders(part, step.orders, scenario);
+  part.press(/^Details of step/);
 }
 
 function enterMoment(part, label, moment, { steps }) {
@@ -155,6 +158,7 @@ function enterDebrief(scenario) {
     form.choose(kind === 'setAsOrdered' ? 'Set as ordered' : checkMessages.en[`kind.${kind}`]);
     enterCheck(form.group(`Check ${index + 1}`), check, scenario);
   });
+  form.press('Checks');
   form.press('Questions and key point');
   scenario.questions.forEach((question, index) => {
     form.press('Add question');

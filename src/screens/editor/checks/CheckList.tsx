@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BilingualField } from '@/components/form/BilingualField';
@@ -15,11 +15,19 @@ import {
   type CheckDraft,
   type CheckKind,
 } from '@/services/scenario/authoring/checkDraft';
+import { within } from '@/services/scenario/validation/fault';
 
 import { AddButton } from '../AddButton';
 import { Disclosure } from '../Disclosure';
-import { useDraftPart, useEditor, useSlots } from '../editorContext';
-import { itemsOf, type Part } from '../fields/part';
+import {
+  editDraft,
+  useDraft,
+  useDraftPart,
+  useEditor,
+  useFaults,
+  useSlots,
+} from '../editorContext';
+import type { Part } from '../fields/part';
 import { useFields } from '../fields/useFields';
 import { RemoveButton } from '../Group';
 import { ActionCheck, CountCheck, SequenceCheck } from './ActionChecks';
@@ -57,17 +65,50 @@ function CheckSentence({ value, ...check }: Part<CheckDraft>): ReactElement {
   }
 }
 
-export function CheckList(): ReactElement {
+function useKindName(): (kind: CheckKind) => string {
   const t = useTranslator(editorCheckMessages);
   const debrief = useTranslator(checkMessages);
+  return (kind) => (kind === 'setAsOrdered' ? t('asOrdered') : debrief(`kind.${kind}`));
+}
+
+/** It reads its own check, so typing in one draws no other. */
+const CheckRow = memo(function CheckRow({ index }: { index: number }): ReactElement | null {
+  const t = useTranslator(editorCheckMessages);
+  const nameOf = useKindName();
+  const { store } = useEditor();
+  const value = useDraft(({ checks }) => checks[index]);
+  const faults = within(useFaults(), ['checks', index]);
+  if (!value) return null;
+
+  const name = t('check', { position: index + 1 });
+  const replaceWith = (...others: CheckDraft[]): void =>
+    editDraft(store, ({ checks }) => ({
+      checks: checks.flatMap((check) => (check.id === value.id ? others : check)),
+    }));
+  return (
+    <View role="group" aria-label={name} style={styles.check}>
+      <View style={styles.wide}>
+        <Text variant="small" tone="quiet" style={styles.kind}>
+          {nameOf(value.kind)}
+        </Text>
+        <Row>
+          <CheckSentence value={value} faults={faults} onChange={replaceWith} />
+        </Row>
+      </View>
+      <RemoveButton name={name} onRemove={() => replaceWith()} />
+    </View>
+  );
+});
+
+export function CheckList(): ReactElement {
+  const t = useTranslator(editorCheckMessages);
+  const nameOf = useKindName();
   const { newId } = useEditor();
   const checks = useDraftPart('checks');
   const [firstSlot = 'A'] = useSlots();
   const [isChoosing, setChoosing] = useState(false);
   const count = checks.value.length;
   const observed = checks.value.filter(({ kind }) => kind === 'observed').length;
-  const nameOf = (kind: CheckKind): string =>
-    kind === 'setAsOrdered' ? t('asOrdered') : debrief(`kind.${kind}`);
 
   function add(kind: CheckKind): void {
     setChoosing(false);
@@ -80,22 +121,9 @@ export function CheckList(): ReactElement {
       summary={t('summary', { automatic: count - observed, observed })}
       faults={checks.faults}
     >
-      {itemsOf(checks).map(({ onRemove, ...check }, index) => {
-        const name = t('check', { position: index + 1 });
-        return (
-          <View key={check.value.id} role="group" aria-label={name} style={styles.check}>
-            <View style={styles.wide}>
-              <Text variant="small" tone="quiet" style={styles.kind}>
-                {nameOf(check.value.kind)}
-              </Text>
-              <Row>
-                <CheckSentence {...check} />
-              </Row>
-            </View>
-            <RemoveButton name={name} onRemove={onRemove} />
-          </View>
-        );
-      })}
+      {checks.value.map(({ id }, index) => (
+        <CheckRow key={id} index={index} />
+      ))}
       <AddButton label={t('add')} count={count} onPress={() => setChoosing(true)} />
       {isChoosing && (
         <OptionSheet
