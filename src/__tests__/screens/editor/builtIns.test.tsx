@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { ownCopyOf } from '@/__tests__/support/ownScenarios';
 import { builtInScenarios } from '@/services/scenario/builtInScenarios';
@@ -24,7 +25,12 @@ function contentOf({ builtIn: _builtIn, updatedAt: _updatedAt, drugs, ...scenari
   return { ...JSON.parse(json), drugs: Object.fromEntries(drugs.map((drug) => [drug.id, drug])) };
 }
 
-describe.each(builtInScenarios())('$id', (builtIn) => {
+// Entering a scenario takes hundreds of presses, so the two platforms share the built-ins out.
+const share = builtInScenarios().filter(
+  (_, index) => index % 2 === (Platform.OS === 'ios' ? 0 : 1),
+);
+
+describe.each(share)('$id', (builtIn) => {
   test('can be made from a new scenario, in both languages', async () => {
     const app = await openEditor();
     enterScenario(builtIn);
