@@ -4,11 +4,13 @@ import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
 /** Has a screen reader say a text whenever it changes. A browser listens to live regions instead. */
 export function useAnnouncement(text: string): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (!text || Platform.OS === 'web') return;
+    // Unless it is queued, VoiceOver cuts an alarm short for the prompt that follows it.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }
 
-/** Words for a screen reader alone, which break in on whatever it is saying. */
+/** Words for a screen reader alone. */
 export function Announcement({ text }: { text: string }): ReactElement | null {
   useAnnouncement(text);
   if (Platform.OS !== 'web') return null;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fonts, tabularFigures } from '../theme';
 
@@ -11,9 +11,6 @@ interface PumpTextProps extends TextProps {
 }
 
 export const SMALLEST_TEXT = 12;
-
-/** Without it a browser works out the direction of the text again at each change. */
-const LEFT_TO_RIGHT = Platform.select({ web: { dir: 'ltr' } });
 
 export function lineHeightOf(size: number): number {
   return Math.round(size * 1.22);
@@ -38,9 +35,10 @@ export function PumpText({
   return (
     <Text
       allowFontScaling={false}
-      {...LEFT_TO_RIGHT}
+
       {...rest}
       style={[
+        styles.text,
         weights[weight],
         centered && styles.centered,
         { color, fontSize: size, lineHeight: lineHeightOf(size) },
@@ -51,10 +49,14 @@ export function PumpText({
 }
 
 const weights = StyleSheet.create({
-  regular: { ...tabularFigures, fontFamily: fonts.regular },
-  medium: { ...tabularFigures, fontFamily: fonts.medium },
-  semiBold: { ...tabularFigures, fontFamily: fonts.semiBold },
-  bold: { ...tabularFigures, fontFamily: fonts.bold },
+  regular: { fontFamily: fonts.regular },
+  medium: { fontFamily: fonts.medium },
+  semiBold: { fontFamily: fonts.semiBold },
+  bold: { fontFamily: fonts.bold },
 });
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // Positioned text is a paint layer of its own in a browser, and each adds to every frame.
+  text: { ...tabularFigures, position: 'static' },
+  centered: { textAlign: 'center' },
+});

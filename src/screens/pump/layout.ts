@@ -40,7 +40,7 @@ export function clamp(value: number, min: number, max: number): number {
 
 function arrangementFor({ width, height }: Size): Arrangement {
   if (width >= 940 && height >= 560 && width > height) return 'flanked';
-  if (width >= 580 && height >= 880) return 'stacked';
+  if (width >= 580 && height >= 900) return 'stacked';
   return width > height ? 'phoneTurned' : 'phoneUpright';
 }
 

@@ -56,18 +56,22 @@ export function resumeWith(turn: Turn, module: Module, key: 'start' | 'restart')
 }
 
 /** RESTART acts on a channel that an alarm stopped, the selected one first, or on a paused one. */
-export function restart(turn: Turn): Refusal | void {
-  const { pump } = turn;
+export function moduleToRestart(pump: PumpState): Module | null {
   const keyed = keyedModule(pump);
   const isStopped = ({ slot, infusion }: Module): boolean =>
     infusion?.run === 'stopped' ||
     pump.alarms.some((alarm) => alarm.slot === slot && stopsDelivery(alarm));
   const stopped = attachedModules(pump).filter(isStopped);
-  const module =
+  return (
     stopped.find(({ slot }) => slot === keyed?.slot) ??
     stopped.find((each) => obstacleOn(pump, each) === null) ??
     stopped[0] ??
-    keyed;
+    keyed
+  );
+}
+
+export function restart(turn: Turn): Refusal | void {
+  const module = moduleToRestart(turn.pump);
   return module ? resumeWith(turn, module, 'restart') : { code: 'selectChannel' };
 }
 

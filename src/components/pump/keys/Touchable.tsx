@@ -1,4 +1,12 @@
-import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type KeyboardEvent,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   Platform,
   StyleSheet,
@@ -66,6 +74,9 @@ export function Touchable({
   // A mouse, a keyboard and most screen readers send a click. React Native's types leave these out.
   const clickProps = {
     onClick: () => onPress(),
+    // A browser clicks again and again while Enter is held.
+    onKeyDown: (event: KeyboardEvent) =>
+      event.repeat && event.key === 'Enter' && event.preventDefault(),
     onMouseDown: () => setHeld(true),
     onMouseUp: () => setHeld(false),
     onMouseLeave: () => setHeld(false),

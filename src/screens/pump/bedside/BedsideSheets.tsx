@@ -4,8 +4,9 @@ import { usePump } from '@/services/runtime/hooks';
 
 import { useScreenState } from '../screenState';
 import { useCommands } from '../useCommands';
-import { ContainerSheet, SpareSheet } from './ContainerSheet';
+import { ContainerSheet } from './ContainerSheet';
 import { OrdersSheet, WristbandSheet } from './OrdersSheet';
+import { SpareSheet } from './Spares';
 import { TraceLineSheet } from './TraceLineSheet';
 
 /** Whatever the learner has in hand, over the pump. */

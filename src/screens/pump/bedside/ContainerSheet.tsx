@@ -1,33 +1,29 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SyringeCradle } from '@/components/pump/Syringe';
-import { colors, radius, space } from '@/components/theme';
+import { space } from '@/components/theme';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { containerInWords } from '@/services/i18n/clinicalWords';
-import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
+import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { bedsideMessages } from '@/services/i18n/messages/bedside';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
-import { fits } from '@/services/pump/containers';
 import { HOOKS, type Slot } from '@/services/pump/slots';
-import { toMl, type Volume } from '@/services/pump/volume';
-import { usePump } from '@/services/runtime/hooks';
 
 import { LiveBag, LiveSyringe } from '../modules/LiveDrawings';
 import {
   useFlow,
   useHasSpare,
-  useLabelLines,
   usePlaceName,
   usePrinted,
   type Place,
-  type Printed,
 } from '../modules/useContainer';
 import { useCommands } from '../useCommands';
 import { useModule } from '../useDerived';
+import { labelFrame, LabelWords, roughMl } from './LabelWords';
+import { Spares } from './Spares';
 
 type SheetProps = Place & { onClose: () => void };
 
@@ -62,7 +58,7 @@ export function ContainerSheet({ onClose, ...place }: SheetProps): ReactElement 
             </SyringeCradle>
           )}
           <View style={styles.words}>
-            <View style={styles.label}>
+            <View style={labelFrame}>
               <LabelWords {...printed} large />
             </View>
             <Contents {...place} drips={type === 'pump'} />
@@ -78,36 +74,6 @@ export function ContainerSheet({ onClose, ...place }: SheetProps): ReactElement 
       )}
     </Sheet>
   );
-}
-
-export function SpareSheet({ onClose, ...place }: SheetProps): ReactElement {
-  const t = useTranslator(bedsideMessages);
-  const type = useModule(place.slot, (module) => module.type);
-  return (
-    <Sheet title={`${place.slot} · ${t(`choose.${type}`)}`} onClose={onClose}>
-      <Text tone="quiet">{t(`spares.${type}`)}</Text>
-      <Spares {...place} />
-    </Sheet>
-  );
-}
-
-function LabelWords({ label, syringeSizeMl, large }: Printed & { large?: boolean }): ReactElement {
-  const term = useTranslator(clinicalMessages);
-  const { name, details } = useLabelLines(label);
-  return (
-    <>
-      <Text variant="strong" style={large ? styles.largeName : styles.name}>
-        {name}
-      </Text>
-      {details.length > 0 && <Text style={large && styles.name}>{details.join(' ')}</Text>}
-      {syringeSizeMl && <Text>{term('syringeOf', { size: syringeSizeMl })}</Text>}
-    </>
-  );
-}
-
-/** What can be read off the graduations: two figures. */
-function roughMl(volume: Volume): number {
-  return Number(toMl(volume, 2).toPrecision(2));
 }
 
 function Contents({ drips, ...place }: Place & { drips: boolean }): ReactElement {
@@ -144,60 +110,7 @@ function SecondaryControls({ slot }: { slot: Slot }): ReactElement {
   );
 }
 
-function Spares(place: Place): ReactElement {
-  const t = useTranslator(bedsideMessages);
-  const format = useFormat();
-  const locale = useLocale();
-  const { handle, read } = useCommands();
-  const spares = usePump((pump) => pump.bedside.spares);
-  const type = useModule(place.slot, (module) => module.type);
-  const hang = (index: number): void => {
-    // The sheet closes first, as it would hide the reason for a refusal.
-    read(null);
-    handle({ type: 'hangSpare', ...place, index });
-  };
-  return (
-    <View style={styles.spares}>
-      {spares.map(
-        (spare, index) =>
-          fits(spare, type, place.hook) && (
-            <Pressable
-              key={index}
-              role="button"
-              aria-label={`${t(`hang.${type}`)} ${containerInWords(spare, locale)}`}
-              onPress={() => hang(index)}
-              style={({ pressed }) => [styles.label, styles.closeUp, pressed && styles.pressed]}
-            >
-              <View style={styles.fill}>
-                <LabelWords label={spare.label} syringeSizeMl={spare.syringeSizeMl} />
-                {spare.remaining < spare.full && (
-                  <Text tone="quiet">
-                    {t('aboutLeft', { volume: format.quantity(roughMl(spare.remaining), 'mL') })}
-                  </Text>
-                )}
-              </View>
-              <Text variant="strong" tone="info">
-                {t(`hang.${type}`)}
-              </Text>
-            </Pressable>
-          ),
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   closeUp: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   words: { flex: 1, gap: space.sm },
-  label: {
-    padding: space.md,
-    borderRadius: radius.md,
-    borderWidth: 1,
-    borderColor: colors.control,
-  },
-  largeName: { fontSize: 22 },
-  name: { fontSize: 18 },
-  spares: { gap: space.sm },
-  pressed: { backgroundColor: colors.pressed },
 });

@@ -12,6 +12,9 @@ import { useDisplayType } from './useDisplayType';
 /** All of a built-in list, so that a keyboard and a screen reader reach its end at once. */
 const FIRST_ROWS = 30;
 
+/** The instructor's fingers may rest on a row for two seconds, and must choose nothing. */
+const NOT_WHEN_HELD = { delayLongPress: 1800, onLongPress: (): void => undefined };
+
 export interface Choice {
   id: string;
   name: string;
@@ -64,6 +67,7 @@ function ChoiceRow({
     <Pressable
       role="button"
       onPress={onPress}
+      {...NOT_WHEN_HELD}
       style={({ pressed }) => [
         bandStyles.band,
         styles.row,

@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     inset: 0,
+    zIndex: -1,
     borderLeftWidth: 4,
     borderColor: pumpColors.displayActive,
     backgroundColor: pumpColors.displayField,

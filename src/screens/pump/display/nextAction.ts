@@ -1,11 +1,12 @@
 import type { MessageKey } from '@/services/i18n/catalogue';
 import type { nextActionMessages } from '@/services/i18n/messages/nextAction';
-import { ALARM_POLICY, byUrgency, type Alarm } from '@/services/pump/alarmPolicy';
-import { causeOf } from '@/services/pump/alarms';
-import { keyedModule } from '@/services/pump/channelKeys';
+import { ALARM_POLICY, alarmsOn, byUrgency } from '@/services/pump/alarmPolicy';
+import { causeOf, obstacleOn, type Cause } from '@/services/pump/alarms';
+import { keyedModule, moduleToRestart } from '@/services/pump/channelKeys';
 import { standingVtbi, type Draft } from '@/services/pump/draft';
 import type { Module } from '@/services/pump/module';
 import { attachedModules, hasInfusion, type PumpState } from '@/services/pump/pumpState';
+import { moduleState } from '@/services/pump/reading';
 import type { Slot } from '@/services/pump/slots';
 import { offeredFix } from '@/services/pump/softKeys';
 
@@ -29,19 +30,29 @@ function forStep(draft: Draft, module: Module): Action {
   return stands ? 'keepOrType' : step;
 }
 
-function forAlarm(pump: PumpState, alarm: Alarm): Action {
-  const cause = causeOf(pump, alarm);
-  if (!cause) return ALARM_POLICY[alarm.kind].endedBy === 'start' ? 'resume' : 'restart';
+function forCause(pump: PumpState, cause: Cause, slot: Slot | null): Action {
   if (cause === 'needsMains' && pump.power.pluggedIn) return 'noMains';
-  const isOpen = pump.draft?.isTitration && pump.draft.slot === alarm.slot;
+  const isOpen = pump.draft?.isTitration && pump.draft.slot === slot;
   return cause === 'needsVtbi' && isOpen ? 'reachVtbi' : `fix.${cause}`;
 }
 
-/** The most urgent alarm, unless the soft key on offer fixes another channel's. */
-function alarmInHand(pump: PumpState): Alarm | undefined {
-  const alarms = byUrgency(pump.alarms);
+/** It names only a key that will work, and the channel that the key will act on. */
+function forAlarms(pump: PumpState): NextAction | undefined {
+  const stopped = moduleToRestart(pump);
+  if (stopped && moduleState(pump, stopped.slot) === 'alarm' && !obstacleOn(pump, stopped)) {
+    const { slot, infusion } = stopped;
+    const endedBy = alarmsOn(pump.alarms, slot).flatMap(
+      ({ kind }) => ALARM_POLICY[kind].endedBy ?? [],
+    );
+    if (infusion?.complete) return { action: forCause(pump, 'needsVtbi', slot), slot };
+    return { action: endedBy[0] === 'start' ? 'resume' : 'restart', slot };
+  }
+  const faults = byUrgency(pump.alarms).flatMap((alarm) => {
+    const cause = causeOf(pump, alarm);
+    return cause ? { action: forCause(pump, cause, alarm.slot), slot: alarm.slot } : [];
+  });
   const fix = offeredFix(pump);
-  return alarms.find((alarm) => alarm.slot === fix?.slot) ?? alarms[0];
+  return faults.find((fault) => fault.slot === fix?.slot) ?? faults[0];
 }
 
 /** What the learner is best told to do now. */
@@ -52,17 +63,14 @@ export function nextAction(pump: PumpState): NextAction {
   if (inDraft && (draft.touched || !draft.isTitration)) return inDraft;
   if (page !== 'home') return { action: page, slot: null };
 
-  const alarm = alarmInHand(pump);
-  if (alarm) return { action: forAlarm(pump, alarm), slot: alarm.slot };
-  const modules = attachedModules(pump);
-  const stopped = modules.find((module) => module.infusion?.run === 'stopped');
-  if (stopped) return { action: 'restart', slot: stopped.slot };
+  const forAlarm = forAlarms(pump);
+  if (forAlarm) return forAlarm;
   const keyed = keyedModule(pump);
   if (keyed?.infusion && keyed.infusion.run !== 'running') {
     const needsVtbi = draft ? 'reachVtbi' : 'fix.needsVtbi';
     return { action: keyed.infusion.complete ? needsVtbi : 'resume', slot: keyed.slot };
   }
   if (inDraft) return inDraft;
-  if (modules.length === 0) return { action: 'attachModule', slot: null };
+  if (attachedModules(pump).length === 0) return { action: 'attachModule', slot: null };
   return { action: hasInfusion(pump) ? 'selectToChange' : 'selectChannel', slot: null };
 }

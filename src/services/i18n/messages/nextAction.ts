@@ -56,7 +56,7 @@ export const nextActionMessages = defineMessages({
     'new.dose': 'Escriba la nueva dosis y pulse ACEPTAR',
     'new.rate': 'Escriba la nueva velocidad y pulse ACEPTAR',
     keepOrType: 'ACEPTAR para mantenerlo, o escriba otro valor',
-    answer: 'Pulse Sí para rebasarlo, o No para corregir',
+    answer: 'Pulse Sí para anular el límite, o No para corregir',
     review: 'Compruebe cada valor y pulse Confirmar',
     ready: 'Pulse INICIAR',
     resume: 'Pulse INICIAR para reanudar el canal %{slot}',

@@ -72,7 +72,7 @@ export const pumpMessages = defineMessages({
     careAreas: 'Áreas asistenciales',
     review: 'Revisión',
     confirmed: 'Confirmado',
-    overridden: 'Rebasado',
+    overridden: 'Límite anulado',
     noLimits: 'sin límites de dosis',
     now: 'ahora %{value}',
     calculated: 'calculada',
