@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchSurface } from '@/components/pump/keys/TouchSurface';
@@ -25,10 +25,13 @@ export function PumpScreen(): ReactElement {
     [width, height, top, right, bottom, left],
   );
   const safeArea = {
-    paddingTop: top,
-    paddingBottom: bottom + layout.margin,
-    paddingLeft: left + layout.margin,
-    paddingRight: right + layout.margin,
+    top,
+    left,
+    width: layout.width,
+    height: layout.height,
+    paddingHorizontal: layout.margin,
+    paddingBottom: layout.margin,
+    transform: [{ scale: layout.zoom }],
   };
 
   const sessionId = useLive((live) => live.sessionId);
@@ -39,10 +42,12 @@ export function PumpScreen(): ReactElement {
       <ScreenStoreContext value={screen}>
         <LayoutContext value={layout}>
           <MotionContext value={useMotionAllowed()}>
-            <TouchSurface role="main" style={[styles.room, safeArea]}>
-              <TopBar />
-              <Device />
-            </TouchSurface>
+            <View style={styles.room}>
+              <TouchSurface role="main" style={[styles.surface, safeArea]}>
+                <TopBar />
+                <Device />
+              </TouchSurface>
+            </View>
             <BedsideSheets />
           </MotionContext>
         </LayoutContext>
@@ -53,4 +58,5 @@ export function PumpScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   room: { flex: 1, overflow: 'hidden', userSelect: 'none', backgroundColor: colors.room },
+  surface: { position: 'absolute', transformOrigin: 'top left' },
 });

@@ -15,6 +15,8 @@ interface Size {
 export interface PumpLayout extends Size {
   arrangement: Arrangement;
   isPhone: boolean;
+  /** Under 1 on a screen smaller than any layout, where the whole pump is drawn smaller. */
+  zoom: number;
   margin: number;
   gap: number;
   /** The side of the smallest touch target. */
@@ -39,7 +41,7 @@ export function clamp(value: number, min: number, max: number): number {
 }
 
 function arrangementFor({ width, height }: Size): Arrangement {
-  if (width >= 940 && height >= 560 && width > height) return 'flanked';
+  if (width >= 940 && height >= 572 && width > height) return 'flanked';
   if (width >= 580 && height >= 900) return 'stacked';
   return width > height ? 'phoneTurned' : 'phoneUpright';
 }
@@ -110,11 +112,18 @@ function keypadBelow(inner: Size, spacing: Spacing): UnitParts {
   };
 }
 
-export function pumpLayout(screen: Size): PumpLayout {
+function zoomFor({ width, height }: Size): number {
+  const least = width > height ? { width: 620, height: 336 } : { width: 360, height: 616 };
+  return Math.min(1, width / least.width, height / least.height);
+}
+
+export function pumpLayout(available: Size): PumpLayout {
+  const zoom = zoomFor(available);
+  const screen = { width: available.width / zoom, height: available.height / zoom };
   const arrangement = arrangementFor(screen);
   const isPhone = arrangement === 'phoneUpright' || arrangement === 'phoneTurned';
   const shortSide = Math.min(screen.width, screen.height);
-  const isSmallest = Math.max(screen.width, screen.height) < 700;
+  const isSmallest = Math.max(screen.width, screen.height) < 700 || screen.height < 360;
   const touch = isSmallest ? 40 : TOUCH_TARGET;
   const gap = isSmallest ? 4 : clamp(shortSide / 100, 5, 8);
   const margin = isSmallest ? 4 : clamp(shortSide / 64, 6, 12);
@@ -127,6 +136,7 @@ export function pumpLayout(screen: Size): PumpLayout {
   const sideBySide = arrangement === 'stacked' || arrangement === 'phoneTurned';
   return {
     ...screen,
+    zoom,
     arrangement,
     isPhone,
     margin,

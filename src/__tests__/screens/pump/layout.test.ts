@@ -40,6 +40,12 @@ test('on any screen the display and the doors keep their room', () => {
   );
 });
 
+test('a screen smaller than any layout gets the smallest one, scaled to fit', () => {
+  const { zoom, height, display } = pumpLayout({ width: 375, height: 553 });
+  expect(height * zoom).toBeCloseTo(553);
+  expect(display.height).toBeCloseTo(pumpLayout({ width: 360, height: 616 }).display.height);
+});
+
 test("More reaches every soft key, and an alarm's fix is always the last in view", () => {
   const room = fc.record({ columns: fc.integer({ min: 3, max: 5 }), rows: fc.constantFrom(1, 2) });
   fc.assert(

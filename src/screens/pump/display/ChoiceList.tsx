@@ -66,6 +66,7 @@ function ChoiceRow({
   return (
     <Pressable
       role="button"
+      aria-label={detail ? `${name} ${detail}` : name}
       onPress={onPress}
       {...NOT_WHEN_HELD}
       style={({ pressed }) => [
