@@ -3,8 +3,10 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
 import { running } from '@/__tests__/support/bedside';
-import { openInstructorScreen, press, renderRoutes } from '@/__tests__/support/instructorScreens';
+import { press, renderRoutes } from '@/__tests__/support/instructorScreens';
 import { storedSession } from '@/__tests__/support/records';
+import { PumpScreen } from '@/screens/pump/PumpScreen';
+import { useLock } from '@/services/runtime/useLock';
 
 async function afterCrash() {
   const { state, events } = running({ rate: 125 });
@@ -45,14 +47,16 @@ test('a window with no storage says why, and lets the pump be used', async () =>
   expect(screen.queryByText(/private window/)).toBeNull();
 });
 
-test('an error in one screen has a way back to the pump, which has run on', async () => {
+test("an error on the pump's own route has a way back, and the pump has run on", async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation();
   const app = await afterCrash();
   app.runtime.session.resume();
-  function Broken() {
-    throw new Error('A broken screen');
+  function WithBrokenPanel() {
+    if (useLock(({ phase }) => phase) === 'unlocked') throw new Error('A broken panel');
+    return <PumpScreen />;
   }
-  await openInstructorScreen(app, '/settings', { '(instructor)/settings': Broken });
+  await renderRoutes(app, '/', { index: WithBrokenPanel });
+  await act(async () => app.runtime.lock.setState({ phase: 'unlocked' }));
   expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   app.device.clock.advance(1000);
   await press('Back to pump');
