@@ -57,8 +57,7 @@ export function Counts({ lines, isSheet }: CountsProps): ReactElement {
 const styles = StyleSheet.create({
   counts: { alignItems: 'stretch' },
   tile: {
-    minWidth: 128,
-    maxWidth: '100%',
+    flexBasis: 140,
     flexGrow: 1,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

@@ -19,6 +19,7 @@ export interface DecimalFinding {
   doubt: DoubtfulFigure | null;
 }
 
+const HAS_MARK = /[.,]/;
 const FIGURES = /\d*[.,]\d[\d.,]*/g;
 const THREE_DECIMALS = /[.,]\d{3}$/;
 
@@ -39,7 +40,8 @@ function forEachFigure(
       const seen = new Set<string>();
       for (const { cells, number, isHeading } of rows) {
         const cell = cells[column.index];
-        if (typeof cell !== 'string' || isHeading || seen.has(cell)) continue;
+        if (typeof cell !== 'string' || isHeading || !HAS_MARK.test(cell) || seen.has(cell))
+          continue;
         seen.add(cell);
         const figures = cell
           .slice(0, 200)

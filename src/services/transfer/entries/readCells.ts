@@ -39,7 +39,7 @@ export const meansNothing = remembered((text) => NOTHING.test(foldText(text)));
 
 /** A spreadsheet shows 0.1 × 3 as 0.3, and stores it as 0.30000000000000004. */
 export function withoutNoise(value: number): number {
-  if (Number.isInteger(value)) return value;
+  if (Math.round(value * 1e6) / 1e6 === value) return value;
   // Some databases export single-precision figures: 0.1 as 0.100000001490116.
   const single = Number(value.toPrecision(6));
   const isSingle = Math.abs(Math.fround(single) - value) <= Math.abs(value) * 1e-14;
