@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { deferred } from '@/screens/root/deferred';
@@ -14,6 +14,15 @@ const PinPrompt = deferred('PinPrompt');
 /** `inert` keeps a browser's Tab key off the pump. React Native's types leave it out. */
 const COVERED = { 'aria-hidden': true, inert: true };
 
+/** The key that held the label is still down as the PIN prompt opens, and would press Close. */
+const WITHOUT_KEY_REPEAT = {
+  onKeyDownCapture: (event: KeyboardEvent): void => {
+    if (!event.repeat) return;
+    event.preventDefault();
+    event.stopPropagation();
+  },
+};
+
 /** Wraps the Pump screen with the instructor's hidden ways in. */
 export function InstructorAccess({ children }: { children: ReactNode }): ReactElement {
   const phase = useLock((lock) => lock.phase);
@@ -22,7 +31,7 @@ export function InstructorAccess({ children }: { children: ReactNode }): ReactEl
   useClicker(isPumpShown);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} {...(phase === 'asking' && WITHOUT_KEY_REPEAT)}>
       <View style={styles.fill} {...threeFingerPress} {...(phase === 'unlocked' && COVERED)}>
         {children}
       </View>
