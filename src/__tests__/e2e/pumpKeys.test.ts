@@ -103,7 +103,7 @@ test("a slip stays in view until it is corrected, in the region's decimal mark",
 test('a letter key brings its drugs into view', async () => {
   const page = await openAt(SCENES.drugList());
   const first = await page.getByRole('button', { name: 'Basic infusion' }).boundingBox();
-  await tapLabel(page, /^N–/);
+  await tapLabel(page, /^N(–.)?$/);
   const { y } = await page.getByRole('button', { name: 'niCARdipine 20 mg' }).boundingBox();
   expect(y).toBeCloseTo(first.y, 0);
 });

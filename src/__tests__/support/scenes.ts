@@ -69,6 +69,14 @@ export const SCENES = {
   review: () => fourChannels().inject('A', 'nearEnd').select('D').enter('1.45').soft('yes').enter(),
   mistyped: () => fourChannels().inject('A', 'complete').select('C').type('12345678.9.0'),
   bolus: () => withSecondary(fourChannels()).inject('B', 'air').select('C').soft('bolus').type(60),
+  bolusRunning: () =>
+    idle()
+      .program({ drug: icu('heparin-by-weight'), weightKg: 75, dose: 18 })
+      .soft('bolus')
+      .enter(80)
+      .enter()
+      .confirmAndStart()
+      .inject(null, 'lowBattery'),
   overview: () =>
     withSecondary(fourChannels())
       .select('C')

@@ -6,7 +6,7 @@ import type { LinePlace } from '@/services/pump/line';
 import { pumpColors } from './pumpColors';
 import { TUBE_WIDTH } from './Tube';
 
-export const LINE_PART = { width: 76, height: 60 };
+const LINE_PART = { width: 76, height: 60 };
 
 const { brand, control, fluid, ink, plastic, plasticEdge, surface } = pumpColors;
 const SKIN = { fill: '#d9a984', stroke: '#a9795a' };
@@ -27,7 +27,28 @@ function length(kinked: boolean): ReactElement {
   return tubing(kinked ? 'M38 0v16l20 22L20 24l18 22v14' : 'M38 0c0 14 12 16 12 30s-12 16-12 30');
 }
 
-const DRAWINGS: Record<LinePlace | 'pump', (faulty: boolean) => ReactElement> = {
+type Part = LinePlace | 'syringe' | 'pump';
+
+const DRAWINGS: Record<Part, (faulty: boolean) => ReactElement> = {
+  syringe: (empty) => (
+    <>
+      {tubing('M38 48v12')}
+      <Rect
+        x={29}
+        y={18}
+        width={18}
+        height={32}
+        rx={2}
+        fill={empty ? plastic : fluid}
+        stroke={control}
+      />
+      <Path
+        d={empty ? 'M29 14h18m-9 0v33m-9 0h18' : 'M29 3h18m-9 0v20m-9 0h18'}
+        stroke={ink}
+        strokeWidth={3}
+      />
+    </>
+  ),
   container: (empty) => (
     <>
       {tubing('M38 42v18')}
@@ -83,7 +104,7 @@ const DRAWINGS: Record<LinePlace | 'pump', (faulty: boolean) => ReactElement> = 
 };
 
 interface LinePartProps {
-  part: LinePlace | 'pump';
+  part: Part;
   faulty: boolean;
 }
 

@@ -15,6 +15,7 @@ import { HOOKS, type Slot } from '@/services/pump/slots';
 import { LiveBag, LiveSyringe } from '../modules/LiveDrawings';
 import {
   useFlow,
+  useHasSecondary,
   useHasSpare,
   usePlaceName,
   usePrinted,
@@ -36,7 +37,7 @@ export function ContainerSheet({ onClose, ...place }: SheetProps): ReactElement 
   const printed = usePrinted(place);
   const hasSpare = useHasSpare(place);
   const type = useModule(slot, (module) => module.type);
-  const hasSecondary = useModule(slot, ({ line }) => line.secondary !== null);
+  const hasSecondary = useHasSecondary(slot);
   return (
     <Sheet title={usePlaceName(place)} onClose={onClose} testID="container-card">
       {hasSecondary && (

@@ -54,6 +54,7 @@ function PlaceRow({ slot, place, seen }: PlaceRowProps): ReactElement {
   const term = useTranslator(clinicalMessages);
   const { handle } = useCommands();
   const found = useModule(slot, ({ line }) => isFaultAt(line, place)) && seen;
+  const isSyringe = useModule(slot, (module) => module.type === 'syringe');
   const finding = seen ? t(`${found ? 'faulty' : 'sound'}.${place}`) : '';
   useAnnouncement(finding);
 
@@ -67,7 +68,7 @@ function PlaceRow({ slot, place, seen }: PlaceRowProps): ReactElement {
         {/* Large text makes a row taller than its drawing, and more tubing fills the gap. */}
         <View style={styles.drawing}>
           <View style={styles.fill}>{place !== 'container' && <Tube />}</View>
-          <LinePart part={place} faulty={found} />
+          <LinePart part={place === 'container' && isSyringe ? 'syringe' : place} faulty={found} />
           <View style={styles.fill}>{place !== 'cannula' && <Tube />}</View>
         </View>
         <View style={styles.fill}>

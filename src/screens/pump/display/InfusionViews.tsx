@@ -21,12 +21,14 @@ import { mlLeft, percentDone, secondsLeft } from './progress';
 import { useDisplayType } from './useDisplayType';
 
 const WIDTH_FOR_TIME = 330;
+const HEIGHT_FOR_BARS = 220;
 
 function useInfusionFigure(slot: Slot, figureOf: (infusion: Infusion) => number): number {
   return useModule(slot, ({ infusion }) => (infusion ? figureOf(infusion) : 0));
 }
 
 export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
+  const t = useTranslator(pumpMessages);
   const term = useTranslator(clinicalMessages);
   const format = useFormat();
   const { drug, weightKg, doseValue, doseUnit, rateMlH } = useShownProgram(slot);
@@ -35,7 +37,11 @@ export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
     { label: term('field.dose'), value: doseValue, unit: format.unit(doseUnit) },
     { label: term('field.rate'), value: rateMlH, unit: 'mL/h' },
   ].filter(({ value }) => value !== null);
-  const sizes = useRowSizes([...rows.map((row) => row.unit), 'mL'], false);
+  const nextRate = useModule(slot, ({ infusion }) =>
+    (infusion?.bolus ?? infusion?.secondary) ? infusion.primary.program.rateMlH : null,
+  );
+  const units = [...rows.map((row) => row.unit), 'mL', ...(nextRate ? ['mL/h'] : [])];
+  const sizes = useRowSizes(units, false);
   return (
     <>
       <DrugTitle slot={slot} drug={drug} tag={useChannelStatus(slot).stateWords} />
@@ -47,7 +53,12 @@ export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
       <FigureRow label={term('field.vtbi')} note={<TimeLeft slot={slot} />} unit="mL" sizes={sizes}>
         <VolumeLeft slot={slot} sizes={sizes} />
       </FigureRow>
-      <ProgressBar slot={slot} height={4} />
+      {nextRate !== null && (
+        <FigureRow label={t('thenPrimary')} unit="mL/h" sizes={sizes}>
+          <Figure text={format.number(nextRate)} sizes={sizes} color={pumpColors.displayQuiet} />
+        </FigureRow>
+      )}
+      <ProgressBar slot={slot} height={3} />
     </>
   );
 }
@@ -67,7 +78,8 @@ export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
   const { small, body, title } = useDisplayType();
   const { name } = useShownProgram(slot);
   const { stateWords } = useChannelStatus(slot);
-  const isWide = useLayout().display.width >= WIDTH_FOR_TIME;
+  const { display } = useLayout();
+  const isWide = display.width >= WIDTH_FOR_TIME;
   const selected = usePump((pump) => pump.selected === slot);
   return (
     <Band accessible style={styles.summary}>
@@ -89,7 +101,7 @@ export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
           {isWide ? <TimeLeft slot={slot} /> : <VtbiLeft slot={slot} size={small} />}
         </View>
       </View>
-      <ProgressBar slot={slot} height={2} />
+      {display.height >= HEIGHT_FOR_BARS && <ProgressBar slot={slot} height={2} />}
     </Band>
   );
 }

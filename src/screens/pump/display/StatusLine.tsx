@@ -36,6 +36,7 @@ export function StatusLine(): ReactElement {
     (pump) => pump.alarms,
     (alarms) => byUrgency(alarms)[0]?.slot === null,
   );
+  const namesAlarm = alarm !== null && !isInBanner;
   const color = alarm ? colors.caution : colors.displayQuiet;
   const PowerIcon = source === 'mains' ? Plug : (BATTERIES[Math.floor(pct / 34)] ?? BatteryFull);
 
@@ -44,9 +45,9 @@ export function StatusLine(): ReactElement {
       <PumpText size={small} color={colors.displayQuiet} numberOfLines={1} style={bandStyles.fill}>
         {format.text(areaName)}
       </PumpText>
-      <PowerIcon size={small + 2} color={color} />
+      {!namesAlarm && <PowerIcon size={small + 2} color={color} />}
       <PumpText size={small} color={color}>
-        {`${term(alarm && !isInBanner ? `alarm.${alarm}` : `power.${source}`)} · ${pct}%`}
+        {`${term(namesAlarm ? `alarm.${alarm}` : `power.${source}`)} · ${pct}%`}
       </PumpText>
     </Band>
   );

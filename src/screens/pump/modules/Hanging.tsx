@@ -15,7 +15,14 @@ import type { Slot } from '@/services/pump/slots';
 import { useModule } from '../useDerived';
 import { LiveBag, LiveChamber } from './LiveDrawings';
 import { ClampControl, LabelControl } from './ModuleControls';
-import { useHasSpare, useLabelLines, usePrinted, type Place, type Printed } from './useContainer';
+import {
+  useHasSecondary,
+  useHasSpare,
+  useLabelLines,
+  usePrinted,
+  type Place,
+  type Printed,
+} from './useContainer';
 
 const RAIL = 8;
 const HOOK = 6;
@@ -37,7 +44,7 @@ export const HangingBags = memo(function HangingBags({
   width,
   height,
 }: HangingProps): ReactElement {
-  const hasSecondary = useModule(slot, ({ line }) => line.secondary !== null);
+  const hasSecondary = useHasSecondary(slot);
   const raised = useModule(slot, ({ line }) => line.secondaryRaised);
   const label = useLabelLines(usePrinted({ slot, hook: 'primary' })?.label ?? null);
   if (!hasSecondary) {

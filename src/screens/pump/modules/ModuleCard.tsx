@@ -17,7 +17,7 @@ import { LiveBag, LiveChamber, LiveSyringe } from './LiveDrawings';
 import { ClampControl, DoorControl, LabelControl, ReleaseKey } from './ModuleControls';
 import { VolumeInfused } from './ModuleFigures';
 import { useShownProgram } from './useChannel';
-import { useHasSpare, usePrinted, type Place } from './useContainer';
+import { useHasSecondary, useHasSpare, usePrinted, type Place } from './useContainer';
 
 const CONTROLS = { width: 156, turnedHeight: 68 };
 const CAPTION_HEIGHT = 16;
@@ -78,6 +78,7 @@ function Containers({ slot, width, height }: ModuleCardProps): ReactElement {
   const place: Place = { slot, hook: 'primary' };
   const isSyringe = useModule(slot, (module) => module.type === 'syringe');
   const hasSpare = useHasSpare(place);
+  const hasSecondary = useHasSecondary(slot);
   const isVacant = usePrinted(place) === null && hasSpare;
   return (
     <LabelControl {...place} style={[styles.row, styles.containers, { width, height }]}>
@@ -88,13 +89,13 @@ function Containers({ slot, width, height }: ModuleCardProps): ReactElement {
         </SyringeCradle>
       )}
       {!isVacant && !isSyringe && <SmallBags slot={slot} width={width} height={height} />}
-      {!isVacant && <CornerMark icon={hasSpare ? ArrowLeftRight : ZoomIn} />}
+      {!isVacant && !hasSecondary && <CornerMark icon={hasSpare ? ArrowLeftRight : ZoomIn} />}
     </LabelControl>
   );
 }
 
 function SmallBags({ slot, width, height }: ModuleCardProps): ReactElement[] {
-  const hasSecondary = useModule(slot, ({ line }) => line.secondary !== null);
+  const hasSecondary = useHasSecondary(slot);
   const lower = useModule(slot, ({ line }) => (line.secondaryRaised ? 'primary' : 'secondary'));
   const bag = hasSecondary
     ? { width: width / 2 - 1, height: height * 0.52 }

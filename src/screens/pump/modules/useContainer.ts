@@ -47,6 +47,10 @@ export function useHasSpare({ slot, hook }: Place): boolean {
   return usePump((pump) => hasSpareFor(pump, pump.modules[slot], hook));
 }
 
+export function useHasSecondary(slot: Slot): boolean {
+  return useModule(slot, ({ line }) => line.secondary !== null);
+}
+
 /** `Bag A` */
 export function usePlaceName({ slot, hook }: Place): string {
   const isSyringe = useModule(slot, (module) => module.type === 'syringe');

@@ -23,6 +23,7 @@ export const pumpMessages = defineMessages({
     calculated: 'calculated',
 
     left: '%{amount} left',
+    thenPrimary: 'Then the primary',
     onHold: 'On hold',
     total: 'Total',
     'prompt.dose.above': 'Dose above soft limit — confirm?',
@@ -78,6 +79,7 @@ export const pumpMessages = defineMessages({
     calculated: 'calculada',
 
     left: 'quedan %{amount}',
+    thenPrimary: 'Luego, primaria',
     onHold: 'En espera',
     total: 'Total',
     'prompt.dose.above': 'Dosis por encima del límite relativo — ¿confirmar?',
