@@ -110,3 +110,13 @@ test('a window that is given no storage says so', async () => {
   );
   await page.getByText('as happens in a private window').waitFor();
 });
+
+test.each([
+  ['es-ES', ','],
+  ['es-MX', '.'],
+])('in %s the decimal key reads "%s" on the first launch and the next', async (locale, mark) => {
+  const page = await openPump({ locale });
+  expect(await page.getByTestId('key-point').innerText()).toBe(mark);
+  await page.reload();
+  expect(await page.getByTestId('key-point').innerText()).toBe(mark);
+});
