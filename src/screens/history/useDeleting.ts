@@ -1,5 +1,5 @@
 import { useConfirm } from '@/components/overlay/ConfirmProvider';
-import { showNotice } from '@/components/overlay/notices';
+import { hideNotice, showNotice } from '@/components/overlay/notices';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { historyMessages } from '@/services/i18n/messages/history';
@@ -29,7 +29,10 @@ export function useDeleting(): Deleting {
   ): Promise<void> {
     const message = clearsPump ? `${question.message} ${t('delete.live')}` : question.message;
     if (!(await confirm({ ...question, message, destructive: true }))) return;
-    if (!(await remove()).saved) showNotice(common('deleteFailed'), { tone: 'danger' });
+    // With a long history it takes seconds, since the database is rebuilt.
+    showNotice(t('delete.busy'));
+    if ((await remove()).saved) hideNotice();
+    else showNotice(common('deleteFailed'), { tone: 'danger' });
   }
 
   return {

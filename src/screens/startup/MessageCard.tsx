@@ -3,6 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { DialogBody } from '@/components/overlay/DialogBody';
+import { MODAL_PROPS } from '@/components/overlay/modalProps';
 import { colors, radius, shadow, space } from '@/components/theme';
 import type { ButtonProps } from '@/components/ui/Button';
 import type { Icon } from '@/components/ui/icon';
@@ -39,13 +40,7 @@ export function MessageCard({ icon: Mark, title, children, actions }: MessagePro
 /** Over the pump. Unlike a dialog, it has no way out but its own actions. */
 export function BlockingMessage(message: MessageProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={message.title}
-    >
+    <Modal {...MODAL_PROPS} aria-label={message.title}>
       <MessageCard {...message} />
     </Modal>
   );

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.display,
   },
   centred: { textAlign: 'center' },
-  title: { color: colors.displayText },
+  title: { fontSize: 22, color: colors.displayText },
   when: { color: colors.displayQuiet },
   actions: { justifyContent: 'center' },
 });

@@ -62,7 +62,6 @@ export interface SessionQuery {
   /** On `startedAt`: `fromMs` is included and `toMs` is not. */
   fromMs?: number;
   toMs?: number;
-  scenarioId?: string;
   limit?: number;
 }
 
@@ -70,7 +69,6 @@ export interface EventQuery {
   sessionId: string;
   types?: readonly EventType[];
   afterSeq?: number;
-  beforeSeq?: number;
   newestFirst?: boolean;
   limit?: number;
 }

@@ -68,22 +68,21 @@ export function selectDrugs(drugs: readonly Drug[], query: DrugQuery): Drug[] {
 
 export function selectSessions<Item extends SessionHeader>(
   sessions: readonly Item[],
-  { fromMs = -Infinity, toMs = Infinity, scenarioId, limit }: SessionQuery,
+  { fromMs = -Infinity, toMs = Infinity, limit }: SessionQuery,
 ): Item[] {
   return sessions
     .filter(({ startedAt }) => startedAt >= fromMs && startedAt < toMs)
-    .filter((session) => scenarioId === undefined || session.scenarioId === scenarioId)
     .sort((a, b) => b.startedAt - a.startedAt || compareText(b.id, a.id))
     .slice(0, limit);
 }
 
 export function selectEvents(
   events: readonly EventLogEntry[],
-  { sessionId, types, afterSeq = 0, beforeSeq = Infinity, newestFirst, limit }: EventQuery,
+  { sessionId, types, afterSeq = 0, newestFirst, limit }: EventQuery,
 ): EventLogEntry[] {
   return events
     .filter((event) => event.sessionId === sessionId && (types?.includes(event.type) ?? true))
-    .filter(({ seq }) => seq > afterSeq && seq < beforeSeq)
+    .filter(({ seq }) => seq > afterSeq)
     .sort((a, b) => (newestFirst ? b.seq - a.seq : a.seq - b.seq))
     .slice(0, limit);
 }

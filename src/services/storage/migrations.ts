@@ -30,7 +30,6 @@ const MIGRATIONS = [
   CREATE TABLE sessions (
     id TEXT PRIMARY KEY,
     started_at INTEGER NOT NULL,
-    scenario_id TEXT,
     json TEXT NOT NULL
   );
   CREATE INDEX sessions_by_date ON sessions (started_at, id);

@@ -58,27 +58,25 @@ export function sessionQuery(id: string): Sql {
   return select(SESSIONS, [['id = ?', id]]);
 }
 
-export function sessionsQuery({ fromMs, toMs, scenarioId, limit }: SessionQuery): Sql {
+export function sessionsQuery({ fromMs, toMs, limit }: SessionQuery): Sql {
   return select(
     SESSIONS,
     [
       fromMs !== undefined && ['started_at >= ?', fromMs],
       toMs !== undefined && ['started_at < ?', toMs],
-      scenarioId !== undefined && ['scenario_id = ?', scenarioId],
     ],
     ordered('started_at DESC, id DESC', { limit }),
   );
 }
 
 export function eventsQuery(query: EventQuery): Sql {
-  const { sessionId, types, afterSeq, beforeSeq, newestFirst, limit } = query;
+  const { sessionId, types, afterSeq, newestFirst, limit } = query;
   return select(
     'SELECT CAST(seq AS TEXT) AS id, json FROM events',
     [
       ['session_id = ?', sessionId],
       types !== undefined && [`type IN ${placeholders(types)}`, ...types],
       afterSeq !== undefined && ['seq > ?', afterSeq],
-      beforeSeq !== undefined && ['seq < ?', beforeSeq],
     ],
     ordered(newestFirst ? 'seq DESC' : 'seq', { limit }),
   );

@@ -75,7 +75,6 @@ async function writeHistory(db: SqlDriver, changes: Changes): Promise<void> {
   await save(db, 'sessions', changes.sessions, (session) => ({
     ...asStored(session),
     started_at: session.startedAt,
-    scenario_id: session.scenarioId,
   }));
   await save(
     db,

@@ -84,7 +84,7 @@ describe.each(Object.keys(OPEN))('%s', (name) => {
     expect(summary.steps).toBeUndefined();
   });
 
-  test('lists sessions newest first, by date and scenario, with their counts', async () => {
+  test('lists sessions newest first, by date, with their counts', async () => {
     await commit(
       storedSession('a', events, { startedAt: 100 }),
       storedSession('b', events.slice(0, 3), { startedAt: 200 }),
@@ -92,7 +92,7 @@ describe.each(Object.keys(OPEN))('%s', (name) => {
     );
     expect(ids(await repository.listSessions({ limit: 2 }))).toEqual(['c', 'b']);
     expect(ids(await repository.listSessions({ fromMs: 200, toMs: 300 }))).toEqual(['b']);
-    expect(await repository.listSessions({ scenarioId: 'pressor-occlusion' })).toMatchObject([
+    expect(await repository.listSessions({ toMs: 300 })).toMatchObject([
       { id: 'b', eventCount: 3 },
       { id: 'a', eventCount: 40 },
     ]);
@@ -104,14 +104,13 @@ describe.each(Object.keys(OPEN))('%s', (name) => {
     const query = fc.record({
       types: fc.subarray([...EVENT_TYPES]),
       afterSeq: position,
-      beforeSeq: position,
       limit: position,
       newestFirst: fc.boolean(),
     });
     await fc.assert(
       fc.asyncProperty(query, async (asked) => {
         const wanted = events
-          .filter(({ seq }) => seq > asked.afterSeq && seq < asked.beforeSeq)
+          .filter(({ seq }) => seq > asked.afterSeq)
           .filter(({ type }) => asked.types.includes(type))
           .map(({ seq }) => String(seq));
         if (asked.newestFirst) wanted.reverse();
