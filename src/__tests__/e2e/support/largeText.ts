@@ -32,7 +32,8 @@ export function cutOffTexts(page: Page): Promise<string[]> {
       }
       return text.left < -slack || text.right > innerWidth + slack;
     }
-    return [...document.querySelectorAll('div[dir], h1, h2')]
+    // The pump, which is inert under the Instructor Panel, has a fit test of its own.
+    return [...document.querySelectorAll(':is(div[dir], h1, h2):not([inert] *)')]
       .filter((element) => element.textContent && element.checkVisibility() && isCutOff(element))
       .map((element) => element.textContent ?? '');
   });
