@@ -12,12 +12,18 @@ export interface DialogBodyProps {
   actions?: ButtonProps[];
   /** Stays in view above the actions. A notice would be hidden behind the dialog. */
   error?: string;
+  /** It holds no control, so it takes the focus itself for a keyboard to scroll it. */
+  readOnly?: boolean;
 }
 
-export function DialogBody({ children, actions, error }: DialogBodyProps): ReactElement {
+export function DialogBody({ children, actions, error, readOnly }: DialogBodyProps): ReactElement {
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.block}>
+      <ScrollView
+        tabIndex={readOnly ? 0 : undefined}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.block}
+      >
         {children}
       </ScrollView>
       {error ? (

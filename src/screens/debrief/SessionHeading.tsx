@@ -10,14 +10,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { PrintButtons } from '@/screens/files/PrintButtons';
 import { RenameSheet } from '@/screens/history/RenameSheet';
-import { useTranslator } from '@/services/i18n/hooks';
+import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
 import { debriefMessages } from '@/services/i18n/messages/debrief';
 import { historyMessages } from '@/services/i18n/messages/history';
 import type { Session } from '@/services/records/sessionSchema';
+import { debriefHtml } from '@/services/reports/debriefHtml';
 import type { DebriefPage } from '@/services/reports/debriefPage';
-
-import { PrintButtons } from './PrintButtons';
 
 interface SessionHeadingProps {
   session: Session;
@@ -28,6 +28,8 @@ interface SessionHeadingProps {
 
 export function SessionHeading({ session, page, onRefresh }: SessionHeadingProps): ReactElement {
   const t = useTranslator(debriefMessages);
+  const locale = useLocale();
+  const fileName = `${t('fileName')}-${useFormat().isoDate(session.startedAt)}.pdf`;
   const historyText = useTranslator(historyMessages);
   const [isRenaming, setIsRenaming] = useState(false);
   const openLog = (): void => router.push({ pathname: '/log', params: { session: session.id } });
@@ -45,7 +47,9 @@ export function SessionHeading({ session, page, onRefresh }: SessionHeadingProps
           label={historyText(session.label ? 'rename' : 'label')}
           onPress={() => setIsRenaming(true)}
         />
-        {!page.isEmpty && <PrintButtons page={page} startedAt={session.startedAt} />}
+        {!page.isEmpty && (
+          <PrintButtons fileName={fileName} makeHtml={() => debriefHtml(page, locale)} />
+        )}
         <Button icon={ScrollText} label={t('openLog')} onPress={openLog} />
         {onRefresh && <Button icon={RefreshCw} label={t('refresh')} onPress={onRefresh} />}
       </Row>

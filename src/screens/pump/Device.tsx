@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Connector } from '@/components/pump/Connector';
 import { pumpColors } from '@/components/pump/pumpColors';
 import { radius } from '@/components/theme';
+import { OrderCard } from '@/screens/practice/lateParts';
 import { SLOTS, type Slot } from '@/services/pump/slots';
 
 import { ChannelColumn } from './modules/ChannelColumn';
@@ -12,6 +13,8 @@ import { PhoneChannels } from './modules/PhoneChannels';
 import { Unit } from './unit/Unit';
 import { useAttachedSlots } from './useDerived';
 import { useLayout } from './useLayout';
+
+const ORDER_WIDTH = 340;
 
 /** The unit and its modules, arranged for the screen. */
 export function Device(): ReactElement {
@@ -38,7 +41,7 @@ interface BankProps {
 }
 
 function Bank({ slots, freeSide }: BankProps): ReactElement {
-  const { channel, gap } = useLayout();
+  const { channel, gap, order } = useLayout();
   const attached = useAttachedSlots().filter((slot) => slots.includes(slot));
   const { hangHeight, bodyHeight } = columnParts(channel);
   const connector = attached.length < slots.length && (
@@ -53,6 +56,11 @@ function Bank({ slots, freeSide }: BankProps): ReactElement {
         <ChannelColumn key={slot} slot={slot} />
       ))}
       {freeSide === 'right' && connector}
+      {freeSide === 'right' && order && (
+        <View style={styles.order}>
+          <OrderCard width={ORDER_WIDTH} height={bodyHeight} />
+        </View>
+      )}
     </View>
   );
 }
@@ -69,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: pumpColors.edge,
   },
+  order: { justifyContent: 'center', marginLeft: 12 },
   free: { justifyContent: 'center' },
 });

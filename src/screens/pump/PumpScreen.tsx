@@ -1,12 +1,15 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchSurface } from '@/components/pump/keys/TouchSurface';
 import { MotionContext } from '@/components/pump/motion';
+import { PointerContext } from '@/components/pump/Pointer';
 import { colors } from '@/components/theme';
 import { InstructorAccess } from '@/screens/panel/InstructorAccess';
-import { useLive } from '@/services/runtime/hooks';
+import { PracticeSheets } from '@/screens/practice/lateParts';
+import { useLive, usePracticeView } from '@/services/runtime/hooks';
+import { hasOrder } from '@/services/runtime/practiceView';
 
 import { BedsideSheets } from './bedside/BedsideSheets';
 import { TopBar } from './bedside/TopBar';
@@ -20,9 +23,11 @@ export function PumpScreen(): ReactElement {
   const [screen] = useState(createScreenStore);
   const { width, height } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const isPractising = usePracticeView((view) => view.page !== null);
+  const withOrder = usePracticeView(hasOrder);
   const layout = useMemo(
-    () => pumpLayout({ width: width - left - right, height: height - top - bottom }),
-    [width, height, top, right, bottom, left],
+    () => pumpLayout({ width: width - left - right, height: height - top - bottom }, withOrder),
+    [width, height, top, right, bottom, left, withOrder],
   );
   const safeArea = {
     top,
@@ -45,15 +50,23 @@ export function PumpScreen(): ReactElement {
             <View style={styles.room}>
               <TouchSurface role="main" style={[styles.surface, safeArea]}>
                 <TopBar />
-                <Device />
+                <Guided>
+                  <Device />
+                </Guided>
               </TouchSurface>
             </View>
             <BedsideSheets />
+            {isPractising && <PracticeSheets />}
           </MotionContext>
         </LayoutContext>
       </ScreenStoreContext>
     </InstructorAccess>
   );
+}
+
+function Guided({ children }: { children: ReactNode }): ReactElement {
+  const pointsAt = usePracticeView((view) => view.pointsAt);
+  return <PointerContext value={pointsAt}>{children}</PointerContext>;
 }
 
 const styles = StyleSheet.create({

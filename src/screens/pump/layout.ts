@@ -24,6 +24,8 @@ export interface PumpLayout extends Size {
   topBarHeight: number;
   /** On a tablet one module with its bags and its clamp. On a phone the tabs and the card. */
   channel: Size;
+  /** With a practice order in view: the height that an upright phone adds to its tabs for it. */
+  order: { extraHeight: number } | null;
   unit: Size & { padding: number; sideBySide: boolean };
   /** A compact keypad has five rows where the full one has six. */
   keypad: { width: number; keyHeight: number; compact: boolean };
@@ -117,7 +119,7 @@ function zoomFor({ width, height }: Size): number {
   return Math.min(1, width / least.width, height / least.height);
 }
 
-export function pumpLayout(available: Size): PumpLayout {
+export function pumpLayout(available: Size, withOrder = false): PumpLayout {
   const zoom = zoomFor(available);
   const screen = { width: available.width / zoom, height: available.height / zoom };
   const arrangement = arrangementFor(screen);
@@ -130,6 +132,10 @@ export function pumpLayout(available: Size): PumpLayout {
   const topBarHeight = TOUCH_TARGET + gap;
   const room = { width: screen.width - 2 * margin, height: screen.height - topBarHeight - margin };
   const { channel, unit } = share(arrangement, room, gap);
+  const extraHeight =
+    withOrder && arrangement === 'phoneUpright' ? clamp(room.height * 0.04 - 6, 16, 40) : 0;
+  channel.height += extraHeight;
+  unit.height -= extraHeight;
 
   const padding = margin + 1;
   const inner = { width: unit.width - 2 * padding, height: unit.height - 2 * padding };
@@ -144,6 +150,7 @@ export function pumpLayout(available: Size): PumpLayout {
     touch,
     topBarHeight,
     channel,
+    order: withOrder ? { extraHeight } : null,
     unit: { ...unit, padding, sideBySide },
     ...(sideBySide ? keypadBeside : keypadBelow)(inner, { gap, touch }),
   };

@@ -4,7 +4,7 @@ import { showNotice } from '@/components/overlay/notices';
 import { refusalInWords } from '@/services/i18n/clinicalWords';
 import { useLocale } from '@/services/i18n/hooks';
 import type { LearnerCommand } from '@/services/pump/commands';
-import { useDispatch } from '@/services/runtime/hooks';
+import { useDispatch, useRuntime } from '@/services/runtime/hooks';
 
 import { useScreenStore, type Reading } from './screenState';
 
@@ -18,11 +18,13 @@ interface Commands {
 
 export function useCommands(): Commands {
   const dispatch = useDispatch();
+  const { practiceView } = useRuntime();
   const screen = useScreenStore();
   const locale = useLocale();
   return useMemo(
     () => ({
       press(command) {
+        if (command.type === 'key' && practiceView.getState().takeKey(command.key)) return;
         const refusal = dispatch(command);
         if (refusal !== screen.getState().refusal) screen.setState({ refusal });
       },
@@ -33,6 +35,6 @@ export function useCommands(): Commands {
       },
       read: (reading) => screen.setState({ reading }),
     }),
-    [dispatch, screen, locale],
+    [dispatch, practiceView, screen, locale],
   );
 }

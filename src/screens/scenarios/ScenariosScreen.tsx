@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { Section } from '@/components/ui/Section';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
+import { setWorkMessages } from '@/services/i18n/messages/setWork';
 
 import { ScenarioRow } from './ScenarioRow';
 import { useScenarioActions } from './useScenarioActions';
@@ -36,6 +38,7 @@ function GroupHeading({ builtIn }: { builtIn: boolean }): ReactElement {
 export function ScenariosScreen(): ReactElement {
   const t = useTranslator(scenarioListMessages);
   const common = useTranslator(commonMessages);
+  const setWork = useTranslator(setWorkMessages);
   const router = useRouter();
   const actions = useScenarioActions();
   const [query, setQuery] = useState('');
@@ -47,6 +50,11 @@ export function ScenariosScreen(): ReactElement {
       <Row>
         <SearchField label={t('search')} value={query} onChange={setQuery} style={styles.search} />
         <Button icon={Package} label={t('packs')} onPress={() => router.navigate('/transfer')} />
+        <Button
+          icon={ListChecks}
+          label={setWork('title')}
+          onPress={() => router.navigate('/set-work')}
+        />
       </Row>
       {status === 'failed' && (
         <Banner

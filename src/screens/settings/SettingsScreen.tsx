@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Package from 'lucide-react-native/icons/package';
 import type { ReactElement } from 'react';
 
@@ -15,6 +16,7 @@ import { StorageBanner } from '@/screens/startup/StorageBanner';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { settingsMessages } from '@/services/i18n/messages/settings';
+import { setWorkMessages } from '@/services/i18n/messages/setWork';
 import { useServices, useSettings, useStorageStatus } from '@/services/runtime/hooks';
 import type { Language } from '@/utils/bilingual';
 
@@ -31,6 +33,7 @@ const LANGUAGE_OPTIONS: Option<Language>[] = [
 export function SettingsScreen(): ReactElement {
   const t = useTranslator(settingsMessages);
   const common = useTranslator(commonMessages);
+  const setWork = useTranslator(setWorkMessages);
   const save = useSaveSettings();
   const { appVersion } = useServices();
   const language = useSettings((settings) => settings.language);
@@ -54,6 +57,15 @@ export function SettingsScreen(): ReactElement {
             hint={t('practiceHint')}
             value={practiceEnabled}
             onChange={(enabled) => save({ practiceEnabled: enabled })}
+          />
+        </Card>
+        <Card flush>
+          <ListRow
+            icon={ListChecks}
+            title={setWork('title')}
+            subtitle={setWork('link')}
+            onPress={() => router.push('/set-work')}
+            testID="open-set-work"
           />
         </Card>
       </Section>

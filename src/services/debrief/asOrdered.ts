@@ -19,10 +19,11 @@ const TAUGHT_ROUNDINGS = [
 
 function givesRate(program: Program, prescription: Prescription, rate: Ratio): boolean {
   const { basis } = program;
+  const isRate = program.rateMlH === roundRate(rate);
   if (basis.field === 'dose' && program.doseUnit === prescription.unit) {
-    return basis.dose === prescription.dose;
+    return isRate && basis.dose === prescription.dose;
   }
-  if (program.rateMlH === roundRate(rate)) return true;
+  if (isRate) return true;
   switch (basis.field) {
     case 'dose': {
       const rateMlH = roundHalfUp(rate, 9);

@@ -1,4 +1,5 @@
 import { doseFromVolume, minutesAtRate, roundDose } from '@/services/clinical/dose';
+import { isSameDrug } from '@/services/clinical/label';
 import type { CheckResult, Difference } from '@/services/debrief/checkResult';
 import { judgeChecks } from '@/services/debrief/checks';
 import { activeProgram, flowingLabel, shareOf } from '@/services/debrief/flow';
@@ -8,6 +9,7 @@ import { deliveredDose } from '@/services/pump/orders';
 import type { Program } from '@/services/pump/program';
 import type { ChannelReading } from '@/services/pump/reading';
 import type { SessionEvent } from '@/services/session/eventLog';
+import type { Bilingual } from '@/utils/bilingual';
 import { roundHalfUp } from '@/utils/ratio';
 
 import { answerTo, type Brief } from './brief';
@@ -17,6 +19,10 @@ import { likelySlips } from './likelySlips';
 function minutesOf({ basis, vtbiMl, rateMlH }: Program, volumeMl = vtbiMl): number {
   if (basis.field === 'duration' && basis.volumeMl === volumeMl) return basis.minutes;
   return roundHalfUp(minutesAtRate(volumeMl, rateMlH), 2);
+}
+
+function hangingName({ prescription }: Brief, reading: ChannelReading): Bilingual {
+  return flowingLabel(reading)?.name ?? prescription.drugName;
 }
 
 function fieldOf(difference: Difference): Field {
@@ -30,6 +36,8 @@ function fieldsOf(brief: Brief, reading: ChannelReading, wrong: Difference[]): F
   const program = reading.programs[prescription.segment];
   if (!program) return [];
   const faulty = new Set(wrong.map(fieldOf));
+  if (!isSameDrug(hangingName(brief, reading), prescription.drugName)) faulty.add('hanging');
+  if (program.drug?.id === brief.entry.id) faulty.delete('drug');
   const { dose, rateMlH } = answerTo(brief);
   // The check finds a wrong rate. Whether the dose or the time led to it is read from the figures.
   const isDose = program.doseValue === dose?.value && program.doseUnit === dose.unit;
@@ -41,6 +49,7 @@ function fieldsOf(brief: Brief, reading: ChannelReading, wrong: Difference[]): F
   }
   if (program.rateMlH === rateMlH) faulty.delete('rate');
   const shown: Record<Field, boolean> = {
+    hanging: brief.twist === 'lookAlike',
     drug: true,
     syringeSize: reading.syringeSizeMl !== null,
     weight: program.weightKg !== null,
@@ -77,13 +86,14 @@ function givenBy({ prescription, patient }: Brief, reading: ChannelReading): Fee
   return { drugName, dose, unit, minutes: minutesOf(program, volumeMl), share };
 }
 
-function programmedIn({ prescription }: Brief, reading: ChannelReading): Feedback['programmed'] {
-  const program = reading.programs[prescription.segment];
+function programmedIn(brief: Brief, reading: ChannelReading): Feedback['programmed'] {
+  const program = reading.programs[brief.prescription.segment];
   if (!program) return null;
   const { drug, weightKg, doseValue, doseUnit, rateMlH, vtbiMl } = program;
   const { syringeSizeMl } = reading;
   const minutes = minutesOf(program);
-  return { drug, syringeSizeMl, weightKg, doseValue, doseUnit, rateMlH, vtbiMl, minutes };
+  const hanging = hangingName(brief, reading);
+  return { hanging, drug, syringeSizeMl, weightKg, doseValue, doseUnit, rateMlH, vtbiMl, minutes };
 }
 
 function verdictOf(checks: readonly CheckResult[]): Feedback['verdict'] {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { drugSchema } from '@/services/clinical/drugSchema';
-import { prescriptionSchema } from '@/services/pump/orderSchema';
 import { LEARNER_ACTIONS } from '@/services/scenario/learnerActions';
 
 import { briefSchema } from './brief';
@@ -25,6 +24,7 @@ export const SLIPS = [
 export type Slip = (typeof SLIPS)[number];
 
 export const FIELDS = [
+  'hanging',
   'drug',
   'syringeSize',
   'weight',
@@ -44,6 +44,7 @@ export const feedbackSchema = z.object({
   /** The ordered segment as it was left. Null if it never ran. */
   programmed: z
     .object({
+      hanging: drugSchema.shape.name,
       drug: drugSchema.nullable(),
       syringeSizeMl: z.number().nullable(),
       weightKg: z.number().nullable(),
@@ -58,7 +59,7 @@ export const feedbackSchema = z.object({
   /** What the patient would have had, written as an order. Null for nothing. */
   given: z
     .object({
-      drugName: prescriptionSchema.options[0].shape.drugName,
+      drugName: drugSchema.shape.name,
       dose: z.number(),
       unit: z.string(),
       minutes: z.number().nullable(),

@@ -1,3 +1,4 @@
+import { doseFromVolume } from '@/services/clinical/dose';
 import { amountUnitOf } from '@/services/clinical/units';
 import { POUNDS_PER_KG } from '@/services/clinical/weight';
 import type { Difference } from '@/services/debrief/checkResult';
@@ -5,7 +6,7 @@ import type { Quantity } from '@/services/debrief/finding';
 import type { Mismatch } from '@/services/pump/mismatch';
 import { exactRate, type Program } from '@/services/pump/program';
 import type { ChannelReading } from '@/services/pump/reading';
-import { roundHalfUp } from '@/utils/ratio';
+import { divide, roundHalfUp } from '@/utils/ratio';
 
 import { answerTo, doseStep, type Brief } from './brief';
 import { SLIPS, type Slip } from './feedbackSchema';
@@ -64,12 +65,17 @@ function programSlips(brief: Brief, program: Program): Slip[] {
 
 /** A block gives the value in the limit's unit, and does not say which field it was typed in. */
 function blockedSlips(brief: Brief, { value, unit }: Quantity): Slip[] {
-  const { prescription } = brief;
-  const { dose, rateMlH } = answerTo(brief);
+  const { prescription, entry, patient } = brief;
+  const { dose, rateMlH, volumeMl } = answerTo(brief);
   if (unit === 'minutes' && prescription.kind === 'timed') {
     return factorSlips(brief, prescription.minutes / value);
   }
   if (unit === 'mL/h') return factorSlips(brief, value / rateMlH);
+  const cap = entry.bolus?.cap;
+  if (unit === cap?.unit && unit !== dose?.unit) {
+    const dosing = { unit: cap.unit, strength: entry, weightKg: patient.weightKg };
+    return factorSlips(brief, roundHalfUp(divide(value, doseFromVolume(volumeMl, dosing)), 6));
+  }
   if (unit !== dose?.unit) return [];
   const share = value / dose.value;
   const typed = { dose: value, rate: share * rateMlH };

@@ -20,9 +20,16 @@ export type SkillChoice = (typeof SKILL_CHOICES)[number];
 export const ALARM_TWISTS = ['air', 'door', 'clamp', 'blocked', 'kink', 'dry', 'battery'] as const;
 export type AlarmTwist = (typeof ALARM_TWISTS)[number];
 
+export const ERROR_TWISTS = [
+  'plain',
+  'wrongWeight',
+  'wrongStrength',
+  'wrongDrug',
+  'wrongDose',
+] as const;
+
 /** What sets one order of a skill apart: its trap, its alarm or its planted error. */
 export const TWISTS = [
-  'plain',
   'pounds',
   'twoStrengths',
   'lookAlike',
@@ -30,10 +37,7 @@ export const TWISTS = [
   'byStep',
   'unsafe',
   ...ALARM_TWISTS,
-  'wrongWeight',
-  'wrongStrength',
-  'wrongDrug',
-  'wrongDose',
+  ...ERROR_TWISTS,
 ] as const;
 export type Twist = (typeof TWISTS)[number];
 
@@ -55,7 +59,7 @@ export const TWISTS_OF: Record<Skill, readonly Twist[]> = {
   secondary: ['plain', 'plain', 'plain', 'plain', 'plain', 'twoStrengths', 'unsafe'],
   bolus: ['plain', 'plain', 'plain', 'plain', 'otherUnit', 'unsafe'],
   alarms: ALARM_TWISTS,
-  findError: ['plain', 'wrongWeight', 'wrongStrength', 'wrongDrug', 'wrongDose'],
+  findError: ERROR_TWISTS,
 };
 
 /** In these skills the order is already running, and the learner's job is the pump. */

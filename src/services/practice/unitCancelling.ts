@@ -67,6 +67,8 @@ export function product(purpose: Purpose, ...factors: Factor[]): WorkedLine {
     upper.cancelled = true;
     lower.cancelled = true;
   }
+  // A dose is written per kg and then per time.
+  below.sort((a, b) => Number(b.unit === 'kg') - Number(a.unit === 'kg'));
   const left = [...above, ...below].filter(({ cancelled }) => !cancelled);
   const value = multiply(...factors.map(([top, bottom]) => divide(top.value, bottom?.value ?? 1)));
   const result = { value, unit: left.map(({ unit }) => unit).join('/') };

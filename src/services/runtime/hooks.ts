@@ -8,6 +8,7 @@ import type { Settings } from '@/services/records/settingsSchema';
 import type { SessionState } from '@/services/session/sessionState';
 
 import type { Live, LiveSession } from './liveSession';
+import type { PracticeView } from './practiceView';
 import type { Runtime } from './runtime';
 import type { StorageStatus } from './storage';
 
@@ -57,4 +58,8 @@ export function useSettings<Part>(select: (settings: Settings) => Part): Part {
 
 export function useStorageStatus<Part>(select: (status: StorageStatus) => Part): Part {
   return useStore(useRuntime().storage.status, select);
+}
+
+export function usePracticeView<Part>(select: (view: PracticeView) => Part): Part {
+  return useStore(useRuntime().practiceView, select);
 }

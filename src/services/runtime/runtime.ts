@@ -11,6 +11,7 @@ import { createDocuments, type Documents } from './documents';
 import { createLibrary, type Library } from './library';
 import { createLiveSession, type LiveSession } from './liveSession';
 import { createLock, type Lock } from './lockStore';
+import { createPracticeView, type PracticeView } from './practiceView';
 import { createPumpDrugs, type PumpDrugs } from './pumpDrugs';
 import { createRecorder, type Recorder } from './recorder';
 import { createSettings, type SettingsStore } from './settings';
@@ -28,6 +29,7 @@ export interface Runtime {
   recorder: Recorder;
   session: LiveSession;
   pumpDrugs: PumpDrugs;
+  practiceView: StoreApi<PracticeView>;
   /** Resolves once the settings are known and any resume offer is made. */
   loaded: Promise<void>;
   stop(): void;
@@ -91,6 +93,7 @@ export function createRuntime(
     recorder,
     session,
     pumpDrugs,
+    practiceView: createPracticeView(),
     loaded,
     stop() {
       session.stop();

@@ -16,6 +16,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { Pointer } from '../Pointer';
 import { TouchContext } from './TouchSurface';
 import type { TrackedKey } from './touchTracker';
 
@@ -36,6 +37,7 @@ export function Touchable({
   instant = false,
   style,
   heldStyle = styles.held,
+  children,
   ...view
 }: TouchableProps): ReactElement {
   const tracker = useContext(TouchContext);
@@ -94,7 +96,10 @@ export function Touchable({
       onTouchStart={() => key.current && tracker?.aim(key.current)}
 
       style={[styles.touchable, style, held && heldStyle]}
-    />
+    >
+      {children}
+      {view.testID && <Pointer id={view.testID} />}
+    </View>
   );
 }
 

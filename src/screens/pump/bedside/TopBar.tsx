@@ -8,10 +8,12 @@ import { Touchable } from '@/components/pump/keys/Touchable';
 import { PumpText, SMALLEST_TEXT } from '@/components/pump/PumpText';
 import { colors, radius, TOUCH_TARGET } from '@/components/theme';
 import { TrainingLabel } from '@/screens/panel/TrainingLabel';
+import { OrderCard } from '@/screens/practice/lateParts';
 import { wristbandWeight } from '@/services/clinical/weight';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { bedsideMessages } from '@/services/i18n/messages/bedside';
-import { usePump } from '@/services/runtime/hooks';
+import { pumpKeyMessages } from '@/services/i18n/messages/pumpKeys';
+import { usePracticeView, usePump } from '@/services/runtime/hooks';
 import { hasText } from '@/utils/bilingual';
 
 import { useCommands } from '../useCommands';
@@ -19,12 +21,15 @@ import { useLayout } from '../useLayout';
 import { unreadOf } from './unread';
 
 const WIDTH_FOR_NAME = 1000;
+/** The training label and the three chips. */
+const WIDTH_BESIDE_ORDER = 325;
 const WIDTH_FOR_WORDS = 780;
 
 /** The app's name and the training label, then the wristband, the orders and the mains lead. */
 export function TopBar(): ReactElement {
-  const { width, topBarHeight, gap } = useLayout();
-  const roomy = width >= WIDTH_FOR_WORDS;
+  const { width, topBarHeight, gap, order, arrangement } = useLayout();
+  const holdsOrder = order !== null && arrangement === 'phoneTurned';
+  const roomy = width >= WIDTH_FOR_WORDS && !holdsOrder;
   return (
     <View style={[styles.bar, { height: topBarHeight, gap }]}>
       {roomy && (
@@ -35,8 +40,9 @@ export function TopBar(): ReactElement {
       <View style={styles.label}>
         <TrainingLabel compact={!roomy} />
       </View>
-      <Wristband named={width >= WIDTH_FOR_NAME} />
-      <OrdersTab brief={!roomy} />
+      {holdsOrder && <OrderCard width={width - WIDTH_BESIDE_ORDER} height={topBarHeight - 1} />}
+      <Wristband named={roomy && width >= WIDTH_FOR_NAME} />
+      {order ? <LeaveOrder /> : <OrdersTab brief={!roomy} />}
       <MainsLead worded={roomy} />
     </View>
   );
@@ -97,6 +103,16 @@ function OrdersTab({ brief }: { brief: boolean }): ReactElement | null {
           {brief ? count : unread}
         </PumpText>
       )}
+    </Touchable>
+  );
+}
+
+function LeaveOrder(): ReactElement {
+  const t = useTranslator(pumpKeyMessages);
+  const leaveOrder = usePracticeView((view) => view.leaveOrder);
+  return (
+    <Touchable onPress={leaveOrder} style={styles.chip}>
+      <ChipText text={t('leave')} />
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, Ref } from 'react';
 import { FlatList, Platform, Pressable, StyleSheet } from 'react-native';
 
+import { Pointer } from '@/components/pump/Pointer';
 import { pumpColors } from '@/components/pump/pumpColors';
 import { lineHeightOf } from '@/components/pump/PumpText';
 
@@ -56,6 +57,7 @@ export function ChoiceList<Item>({
 }
 
 function ChoiceRow({
+  id,
   name,
   detail,
   current,
@@ -78,6 +80,7 @@ function ChoiceRow({
     >
       <NameAndDetail name={name} detail={detail} size={body + 1} />
       {current && <Check size={body + 2} color={pumpColors.displayActive} />}
+      <Pointer id={id} />
     </Pressable>
   );
 }

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { casing } from '@/components/pump/casing';
 import { Pane } from '@/components/pump/Pane';
+import { PracticePage } from '@/screens/practice/lateParts';
 import { ResumeOffer } from '@/screens/startup/ResumeOffer';
 import type { PumpState } from '@/services/pump/pumpState';
 import type { Slot } from '@/services/pump/slots';
-import { usePump } from '@/services/runtime/hooks';
+import { usePracticeView, usePump } from '@/services/runtime/hooks';
+import { ownsDisplay } from '@/services/runtime/practiceView';
 
 import { AlarmBanner } from './AlarmBanner';
 import { CareAreaPage, DrugPage, SyringeSizePage } from './ChoicePages';
@@ -42,10 +44,9 @@ function Page(): ReactElement {
   return slot ? <ChannelPage key={slot} slot={slot} /> : <UnitPage />;
 }
 
-export const Display = memo(function Display(): ReactElement {
+function PumpPages(): ReactElement {
   return (
-    <View testID="display" style={[casing.screen, styles.fill]}>
-      <StatusLine />
+    <>
       <AlarmBanner />
       <View style={styles.fill}>
         <Pane>
@@ -53,6 +54,16 @@ export const Display = memo(function Display(): ReactElement {
         </Pane>
       </View>
       <PromptLine />
+    </>
+  );
+}
+
+export const Display = memo(function Display(): ReactElement {
+  const isPracticePage = usePracticeView(ownsDisplay);
+  return (
+    <View testID="display" style={[casing.screen, styles.fill]}>
+      <StatusLine />
+      {isPracticePage ? <PracticePage /> : <PumpPages />}
       <ResumeOffer />
     </View>
   );

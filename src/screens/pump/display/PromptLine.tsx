@@ -37,22 +37,26 @@ function useRefusal(): Refusal | null {
 export function PromptLine(): ReactElement {
   const t = useTranslator(nextActionMessages);
   const locale = useLocale();
-  const { small, bandHeight } = useDisplayType();
   const { action, slot } = usePump(useShallow(nextAction));
   const refusal = useRefusal();
   const text = refusal ? refusalInWords(refusal, locale) : t(action, { slot: slot ?? '' });
+  return <Prompt text={text} refused={refusal !== null} />;
+}
+
+export function Prompt({ text, refused }: { text: string; refused: boolean }): ReactElement {
+  const { small, bandHeight } = useDisplayType();
   useAnnouncement(text);
 
   return (
     <Band
       role="status"
       testID="next-action"
-      style={[styles.line, refusal && styles.refused, { minHeight: bandHeight + 4 }]}
+      style={[styles.line, refused && styles.refused, { minHeight: bandHeight + 4 }]}
     >
       <PumpText
         size={small}
-        weight={refusal ? 'semiBold' : 'medium'}
-        color={refusal ? pumpColors.ink : pumpColors.displayActive}
+        weight={refused ? 'semiBold' : 'medium'}
+        color={refused ? pumpColors.ink : pumpColors.displayActive}
         style={bandStyles.fill}
       >
         {text}

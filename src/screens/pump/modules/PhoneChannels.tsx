@@ -6,6 +6,7 @@ import { Touchable } from '@/components/pump/keys/Touchable';
 import { pumpColors } from '@/components/pump/pumpColors';
 import { PumpText, SMALLEST_TEXT } from '@/components/pump/PumpText';
 import { StatusLight } from '@/components/pump/StatusLight';
+import { OrderCard } from '@/screens/practice/lateParts';
 import { SLOTS, type Slot } from '@/services/pump/slots';
 import { usePump } from '@/services/runtime/hooks';
 
@@ -19,14 +20,15 @@ import { useChannelStatus } from './useChannel';
 
 /** A tab for each slot, and the selected module in full. */
 export function PhoneChannels(): ReactElement {
-  const { arrangement, channel, gap } = useLayout();
+  const { arrangement, channel, gap, order } = useLayout();
   const attached = useAttachedSlots();
   const selected = usePump((pump) => pump.selected);
   const shown = selected ?? attached[0];
   const tabRows = arrangement === 'phoneTurned' ? 2 : 1;
+  const extraHeight = order?.extraHeight ?? 0;
   const tab = {
     width: Math.floor((channel.width + gap) / (SLOTS.length / tabRows) - gap),
-    height: clamp((channel.height * 0.46) / tabRows ** 1.5, 48, 60),
+    height: clamp(((channel.height - extraHeight) * 0.46) / tabRows ** 1.5, 48, 60) + extraHeight,
   };
   const cardHeight = channel.height - tabRows * (tab.height + gap);
   return (
@@ -36,8 +38,11 @@ export function PhoneChannels(): ReactElement {
           attached.includes(slot) ? (
             <ChannelTab key={slot} slot={slot} selected={slot === selected} {...tab} />
           ) : (
-            <View key={slot} style={[styles.free, tab]} />
+            extraHeight === 0 && <View key={slot} style={[styles.free, tab]} />
           ),
+        )}
+        {extraHeight > 0 && (
+          <OrderCard width={channel.width - tab.width - gap} height={tab.height} />
         )}
       </View>
       {shown && <ModuleCard key={shown} slot={shown} width={channel.width} height={cardHeight} />}

@@ -13,7 +13,7 @@ import { isTyping } from '@/services/pump/pump';
 import { clamp } from '../layout';
 import { useCommands } from '../useCommands';
 import { useLayout } from '../useLayout';
-import { keypadRows } from './keypadRows';
+import { keypadRows, keyTestId } from './keypadRows';
 
 const LOOKS: Partial<Record<HardKey, KeyLook>> = {
   enter: 'enter',
@@ -48,7 +48,7 @@ function KeypadKey({ name, width }: { name: HardKey; width: number }): ReactElem
   const command = { type: 'key', key: name } as const;
   const digitSize = clamp(keypad.keyHeight * 0.52, 20, 32);
   const key = {
-    testID: `key-${name.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`)}`,
+    testID: keyTestId(name),
     instant: isTyping(command),
     onPress: () => press(command),
     width,

@@ -59,6 +59,7 @@ function SoftKeyRow({ keys }: { keys: (SoftKeyAction | 'blank')[] }): ReactEleme
         ) : (
           <Key
             key={key.id}
+            testID={`soft-${key.id}`}
             label={key.label}
             labelSize={size}
             width={width}

@@ -1,11 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { PracticeSoftKeys } from '@/screens/practice/lateParts';
+import { usePracticeKey } from '@/screens/practice/usePracticeKey';
 import { useTranslator } from '@/services/i18n/hooks';
 import { pumpKeyMessages } from '@/services/i18n/messages/pumpKeys';
 import type { SoftKey } from '@/services/pump/commands';
 import { offeredFix, pageKeys } from '@/services/pump/softKeys';
-import { usePump } from '@/services/runtime/hooks';
+import { usePracticeView, usePump } from '@/services/runtime/hooks';
+import { ownsDisplay } from '@/services/runtime/practiceView';
 
 import { useLetterKeys } from '../display/useDrugList';
 import { useCommands } from '../useCommands';
@@ -13,12 +16,18 @@ import { useLayout } from '../useLayout';
 import { SoftKeyBar, type SoftKeyAction } from './SoftKeyBar';
 
 export const SoftKeys = memo(function SoftKeys(): ReactElement {
+  return usePracticeView(ownsDisplay) ? <PracticeSoftKeys /> : <PumpSoftKeys />;
+});
+
+function PumpSoftKeys(): ReactElement {
   const t = useTranslator(pumpKeyMessages);
   const { press } = useCommands();
-  const keys = usePump(useShallow(pageKeys));
+  const { softKeys, order } = useLayout();
+  // A practice order comes with its care area.
+  const keys = usePump(useShallow(pageKeys)).filter((key) => !order || key !== 'careArea');
   const fix = usePump((pump) => offeredFix(pump)?.key);
-  const { columns } = useLayout().softKeys;
-  const letterKeys = useLetterKeys(columns - keys.length - (fix ? 1 : 0));
+  const practiceKey = usePracticeKey();
+  const letterKeys = useLetterKeys(softKeys.columns - keys.length - (fix || practiceKey ? 1 : 0));
 
   const actionOf = (key: SoftKey): SoftKeyAction => ({
     id: key,
@@ -28,6 +37,9 @@ export const SoftKeys = memo(function SoftKeys(): ReactElement {
   });
 
   return (
-    <SoftKeyBar keys={[...keys.map(actionOf), ...letterKeys]} fix={fix ? actionOf(fix) : null} />
+    <SoftKeyBar
+      keys={[...keys.map(actionOf), ...letterKeys]}
+      fix={fix ? actionOf(fix) : practiceKey}
+    />
   );
-});
+}

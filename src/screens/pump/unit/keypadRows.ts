@@ -38,3 +38,8 @@ export function keypadRows({ width, compact }: PumpLayout['keypad'], gap: number
     sized(third, 'silence', 'channelOff', 'restart'),
   ];
 }
+
+/** `key-channel-select` */
+export function keyTestId(key: HardKey): string {
+  return `key-${key.replace(/[A-Z]/, (capital) => `-${capital.toLowerCase()}`)}`;
+}

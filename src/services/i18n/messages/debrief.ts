@@ -87,9 +87,6 @@ export const debriefMessages = defineMessages({
     instructor: 'Instructor',
     learner: 'Learner',
 
-    print: 'Print',
-    sharePdf: 'Share PDF',
-    printFailed: 'Could not make the page — try again',
     runAgain: 'Run again',
     openLog: 'Event log',
     refresh: 'Update',
@@ -188,9 +185,6 @@ export const debriefMessages = defineMessages({
     instructor: 'Instructor',
     learner: 'Estudiante',
 
-    print: 'Imprimir',
-    sharePdf: 'Compartir PDF',
-    printFailed: 'No se pudo crear la página — inténtelo de nuevo',
     runAgain: 'Repetir',
     openLog: 'Registro de eventos',
     refresh: 'Actualizar',

@@ -39,6 +39,10 @@ export const pumpKeyMessages = defineMessages({
     'soft.stopBolus': 'Stop bolus',
     'soft.hold': 'Hold',
     more: 'More',
+    practice: 'Practice',
+    question: 'Question this order',
+    noError: 'No error',
+    leave: 'Leave',
   },
   es: {
     'key.point': 'Separador decimal',
@@ -77,5 +81,9 @@ export const pumpKeyMessages = defineMessages({
     'soft.stopBolus': 'Detener bolo',
     'soft.hold': 'Espera',
     more: 'Más',
+    practice: 'Práctica',
+    question: 'Cuestionar la orden',
+    noError: 'Sin error',
+    leave: 'Salir',
   },
 });

@@ -26,7 +26,7 @@ export const transferMessages = defineMessages({
     backup: 'Backup',
     backupHelp: 'Everything on this device except the PIN.',
     backupContents:
-      'A backup holds the drug library, the scenarios, the settings and every session, with its learner’s name and results. Keep it where you keep other student records.',
+      'A backup holds the drug library, the scenarios, the settings, practice progress and every session, with its learner’s name and results. Keep it where you keep other student records.',
     exportBackup: 'Export backup',
     restoreBackup: 'Restore a backup',
     writing: 'Writing the file…',
@@ -67,7 +67,7 @@ export const transferMessages = defineMessages({
     backup: 'Copia de seguridad',
     backupHelp: 'Todo lo que hay en este dispositivo, salvo el PIN.',
     backupContents:
-      'La copia contiene la biblioteca de fármacos, los escenarios, los ajustes y todas las sesiones, con el nombre y los resultados de cada alumno. Guárdela donde guarde los demás expedientes.',
+      'La copia contiene la biblioteca de fármacos, los escenarios, los ajustes, el progreso de la práctica y todas las sesiones, con el nombre y los resultados de cada alumno. Guárdela donde guarde los demás expedientes.',
     exportBackup: 'Exportar copia',
     restoreBackup: 'Restaurar una copia',
     writing: 'Escribiendo el archivo…',

@@ -16,7 +16,7 @@ interface AlarmDrill {
   actions: LearnerAction[];
 }
 
-const DRILLS: Record<AlarmTwist, AlarmDrill> = {
+export const DRILLS: Record<AlarmTwist, AlarmDrill> = {
   air: { alarm: 'air', actions: ['clampClosed', 'airCleared', 'clampOpened', 'restarted'] },
   door: { alarm: 'doorOpen', actions: ['doorClosed', 'restarted'] },
   clamp: { alarm: 'occlusionDown', sites: ['shutClamp'], actions: ['clampOpened', 'restarted'] },

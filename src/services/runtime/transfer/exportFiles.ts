@@ -3,6 +3,7 @@ import { transferMessages } from '@/services/i18n/messages/transfer';
 import { isoDateText } from '@/services/i18n/timeFormat';
 import { translator } from '@/services/i18n/translator';
 import type { OutgoingFile } from '@/services/ports';
+import { PROGRESS_KEY, progressSchema } from '@/services/practice/progress';
 import { sessionHeaderSchema } from '@/services/records/sessionSchema';
 import { preferencesSchema } from '@/services/records/settingsSchema';
 import { CSV_MIME_TYPE } from '@/services/reports/csv';
@@ -73,6 +74,9 @@ async function* backupPages(job: Job): AsyncGenerator<BackupRecord[]> {
   const scenarios = await readScenarios(job.runtime);
   job.leftOut(scenarios.unreadable.length);
   yield scenarios.items.map((value) => ({ kind: 'scenario', value }));
+  const practice = await job.runtime.documents.read(PROGRESS_KEY, progressSchema);
+  if (practice.status === 'unreadable') job.leftOut(1);
+  if (practice.value) yield [{ kind: 'practice', value: practice.value }];
   yield* historyPages(job);
 }
 

@@ -1,3 +1,4 @@
+import { mergeProgress, PROGRESS_KEY, progressSchema } from '@/services/practice/progress';
 import type { Backup } from '@/services/transfer/archive/backup';
 import {
   compareArchive,
@@ -68,11 +69,13 @@ export async function previewFile(
   const { backup } = opened;
   const stored = await createHistory(runtime.storage).listSessions();
   const sessions = compareSessions(backup.sessions, stored.items);
+  const own = await runtime.documents.read(PROGRESS_KEY, progressSchema);
+  const practice = backup.practice && mergeProgress(own.value, backup.practice);
   return {
     kind: 'backup',
     library,
     suggestedMode: scenarios.length === 0 && isAsShipped(library) ? 'replace' : 'keep',
     contents: backup,
-    outcome: { ...compareArchive(backup, device), sessions },
+    outcome: { ...compareArchive(backup, device), sessions, practice },
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { careAreaSchema, drugSchema } from '@/services/clinical/drugSchema';
+import { progressSchema, type Progress } from '@/services/practice/progress';
 import { eventSchema } from '@/services/records/eventSchema';
 import { sessionHeaderSchema, type Session } from '@/services/records/sessionSchema';
 import { preferencesSchema } from '@/services/records/settingsSchema';
@@ -28,6 +29,7 @@ const recordSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('careArea'), value: careAreaSchema }),
   z.object({ kind: z.literal('drug'), value: drugSchema }),
   z.object({ kind: z.literal('scenario'), value: scenarioSchema }),
+  z.object({ kind: z.literal('practice'), value: progressSchema }),
   z.object({ kind: z.literal('session'), value: sessionHeaderSchema }),
   z.object({ kind: z.literal('event'), value: eventSchema }),
   z.object({ kind: z.literal('end'), value: z.object({ records: z.int() }) }),
@@ -40,6 +42,7 @@ type ValueOf<Kind> = Extract<BackupRecord, { kind: Kind }>['value'];
 export interface Backup extends ArchiveContents {
   createdAt: number;
   preferences: ValueOf<'settings'>;
+  practice: Progress | null;
   sessions: Session[];
   eventPages(pace: Pace): AsyncIterable<EventLogEntry[]>;
 }
@@ -116,6 +119,7 @@ export async function readBackup(bytes: Uint8Array, pace: Pace): Promise<Backup>
     drugs: valuesOf(records, 'drug'),
     defaultCareAreaId: preferences.defaultCareAreaId,
     scenarios: valuesOf(records, 'scenario'),
+    practice: valuesOf(records, 'practice')[0] ?? null,
     sessions: headers.map((header) => ({ ...header, eventCount: lastSeqs.get(header.id) ?? 0 })),
     async *eventPages(restorePace) {
       for await (const page of recordPages(bytes, restorePace)) yield valuesOf(page, 'event');

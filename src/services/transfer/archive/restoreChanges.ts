@@ -1,3 +1,4 @@
+import { PROGRESS_KEY, type Progress } from '@/services/practice/progress';
 import type { Changes } from '@/services/records/repository';
 import { sessionHeaderSchema, type Session } from '@/services/records/sessionSchema';
 
@@ -9,6 +10,8 @@ import { archiveChanges, type ArchiveComparison } from './compareArchive';
 
 export interface BackupComparison extends ArchiveComparison {
   sessions: Comparison<Session>;
+  /** The backup's practice progress, joined with the device's. */
+  practice: Progress | null;
 }
 
 /** The parts of the one transaction that restores a backup. No mode removes a session. */
@@ -26,6 +29,7 @@ export async function* restoreChanges(
     // Whoever restores a backup has already seen the disclaimer on this device.
     yield { settings: { ...backup.preferences, defaultCareAreaId, disclaimerAccepted: true } };
   }
+  if (comparison.practice) yield { documents: { [PROGRESS_KEY]: comparison.practice } };
 
   const { added, changed } = comparison.sessions;
   const outgrown = (mode === 'keep' ? [] : changed)

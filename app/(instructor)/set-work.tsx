@@ -1,0 +1,3 @@
+import { deferred } from '@/screens/root/deferred';
+
+export default deferred('SetWorkScreen');

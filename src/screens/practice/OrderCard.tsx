@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '@/components/pump/Announcement';
+import { Touchable } from '@/components/pump/keys/Touchable';
+import { PumpText } from '@/components/pump/PumpText';
+import { colors, radius } from '@/components/theme';
+import { useLocale, useTranslator } from '@/services/i18n/hooks';
+import { practiceMessages } from '@/services/i18n/messages/practice';
+import type { Brief } from '@/services/practice/brief';
+import { PRACTICE_SLOT } from '@/services/practice/exercise';
+import { SET_LENGTH } from '@/services/practice/setWork';
+import { containerInWords } from '@/services/i18n/clinicalWords';
+import { briefInWords, patientInWords, supplyHint } from '@/services/reports/practiceOrderWords';
+import { usePracticeView, usePump } from '@/services/runtime/hooks';
+import type { Origin } from '@/services/runtime/practice/deskState';
+import { useDeskState, usePracticeDesk } from '@/services/runtime/practice/usePractice';
+
+import { fitCard, type CardLine } from './cardFit';
+import { useGuide } from './useGuide';
+
+interface Room {
+  width: number;
+  height: number;
+}
+
+/** From this height the card is a sheet of paper, only as long as its words. */
+const PAPER_HEIGHT = 160;
+const OWN_TASKS = ['titration', 'secondary', 'bolus', 'alarms', 'findError'] as const;
+
+/** The order, which stays in view while it is programmed. A tap gives it in full. */
+export function OrderCard(room: Room): ReactElement | null {
+  const task = useDeskState((state) => state.task);
+  return task && <Card {...task} {...room} />;
+}
+
+function useLines(brief: Brief, origin: Origin): CardLine[] {
+  const t = useTranslator(practiceMessages);
+  const locale = useLocale();
+  const isOpen = usePracticeView((view) => view.page === 'order');
+  const isNotFlowing = useDeskState((state) => state.isNotFlowing);
+  const guidance = useGuide(isOpen && brief.skill === 'first' && !isNotFlowing ? brief : null);
+  const chosen = usePump(({ modules }) => {
+    const container = brief.twist === 'lookAlike' && modules[PRACTICE_SLOT].line.primary;
+    return container && containerInWords(container, locale);
+  });
+  const ownTask = OWN_TASKS.find((skill) => skill === brief.skill);
+  const urgent = isNotFlowing ? t('task.notFlowing') : guidance;
+  const task = urgent ?? t(`task.${ownTask ?? 'start'}`);
+  const heading =
+    'code' in origin
+      ? t('position', { position: origin.position, total: SET_LENGTH })
+      : t(`skill.${origin.choice}`);
+  const order = briefInWords(brief, locale);
+  useAnnouncement(urgent ?? order);
+
+  const lines: CardLine[] = [
+    { text: heading, look: 'note', need: 2 },
+    { text: order, look: 'order', need: 6 },
+    { text: patientInWords(brief, locale), look: 'fact', need: 1 },
+    { text: chosen || supplyHint(brief, locale), look: 'fact', need: 4 },
+  ];
+  if (!isOpen) return lines;
+  return [
+    ...lines,
+    { text: task, look: 'task', need: urgent || brief.skill === 'findError' ? 5 : 3 },
+    { text: t('tapForMore'), look: 'note', need: 0 },
+  ];
+}
+
+const INKS = { order: colors.ink, fact: colors.ink, task: colors.brand, note: colors.quietInk };
+const WEIGHTS = { order: 'semiBold', fact: 'regular', task: 'medium', note: 'regular' } as const;
+
+function Card({
+  brief,
+  origin,
+  width,
+  height,
+}: Room & { brief: Brief; origin: Origin }): ReactElement {
+  const desk = usePracticeDesk();
+  const isPaper = height >= PAPER_HEIGHT;
+  const spacing = isPaper
+    ? { paddingHorizontal: 16, paddingVertical: 16, gap: 10 }
+    : { paddingHorizontal: 6, paddingVertical: 0, gap: 0 };
+  const lines = fitCard(useLines(brief, origin), {
+    width: width - 2 * spacing.paddingHorizontal - 5,
+    height: height - 2 * spacing.paddingVertical - 2,
+    gap: spacing.gap,
+    largest: isPaper ? 24 : 16,
+  });
+  return (
+    <Touchable
+      testID="practice-order"
+      onPress={() => desk.show({ kind: 'order', brief })}
+      style={[styles.card, spacing, { width }, !isPaper && { height }]}
+    >
+      {lines.map(({ text, look, size, count }, index) => (
+        <PumpText
+          key={index}
+          size={size}
+          weight={WEIGHTS[look]}
+          color={INKS[look]}
+          numberOfLines={count}
+        >
+          {text}
+        </PumpText>
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colors.brand,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,134 @@
+import { POUNDS_PER_KG } from '@/services/clinical/weight';
+import { standingAt } from '@/services/debrief/flow';
+import { breachInWords } from '@/services/i18n/clinicalWords';
+import { formatter } from '@/services/i18n/format';
+import type { Locale } from '@/services/i18n/locale';
+import { actionMessages } from '@/services/i18n/messages/actions';
+import { clinicalMessages } from '@/services/i18n/messages/clinical';
+import { practiceMessages } from '@/services/i18n/messages/practice';
+import { practiceFeedbackMessages } from '@/services/i18n/messages/practiceFeedback';
+import { translator } from '@/services/i18n/translator';
+import { answerTo, sensibleVtbi, type Brief } from '@/services/practice/brief';
+import { syringeFor } from '@/services/practice/entryUses';
+import type { Feedback, Field, Slip } from '@/services/practice/feedbackSchema';
+import { objectionTo } from '@/services/practice/safety';
+import { roundSignificant } from '@/utils/ratio';
+
+import { troubleInWords } from './practiceOrderWords';
+
+type Sentence = string | false | null;
+
+function safetyInWords({ brief, questioned }: Feedback, locale: Locale): Sentence[] {
+  const t = translator(practiceFeedbackMessages, locale);
+  const objection = brief.twist === 'unsafe' && objectionTo(brief);
+  if (!objection) return questioned ? [t('safe'), t('getsNothing')] : [];
+  const breach = breachInWords(objection.breach, objection.kind, locale);
+  return [t(questioned ? 'unsafe.questioned' : 'unsafe.missed', { breach })];
+}
+
+function givenInWords({ given, verdict, brief }: Feedback, locale: Locale): Sentence[] {
+  if (!given) return [];
+  const t = translator(practiceFeedbackMessages, locale);
+  const format = formatter(locale);
+  const amount = format.quantity(given.dose, given.unit);
+  const time = given.minutes !== null && format.duration(Math.round(given.minutes * 60));
+  const figures = time ? translator(clinicalMessages, locale)('over', { amount, time }) : amount;
+  const words = { given: `${format.text(given.drugName)} ${figures}` };
+  if (verdict === 'right' || verdict === 'caught') return [t('gets', words)];
+  if (given.share === null) return [t('wouldGet', words)];
+
+  const doseShare = given.dose / brief.prescription.dose;
+  const measure = standingAt(doseShare) === 'right' ? 'rate' : 'dose';
+  const share = measure === 'dose' ? doseShare : given.share;
+  const standing = standingAt(share);
+  const size = { times: roundSignificant(share, 2), percent: roundSignificant(share * 100, 2) };
+  return [t('wouldGet', words), standing !== 'right' && t(`share.${measure}.${standing}`, size)];
+}
+
+/** What happened, and what it meant for the patient. */
+export function outcomeInWords(feedback: Feedback, locale: Locale): string {
+  const t = translator(practiceFeedbackMessages, locale);
+  const { quantity } = formatter(locale);
+  const { brief, blocked, missedAction } = feedback;
+  const values = [...new Set(blocked.map(({ value, unit }) => quantity(value, unit)))].join('; ');
+  const sentences = [
+    ...safetyInWords(feedback, locale),
+    troubleInWords(brief, locale),
+    missedAction && t('missedAction', { action: translator(actionMessages, locale)(missedAction) }),
+    ...givenInWords(feedback, locale),
+    values && t('blocked', { values }),
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function slipInWords(slip: Slip, locale: Locale): { title: string; tip: string } {
+  const t = translator(practiceFeedbackMessages, locale);
+  return {
+    title: t('likelySlip', { name: t(`slip.${slip}`) }),
+    tip: t(`tip.${slip}`, { factor: POUNDS_PER_KG }),
+  };
+}
+
+function valuesOf(
+  programmed: NonNullable<Feedback['programmed']>,
+  locale: Locale,
+): Record<Field, string> {
+  const { quantity, drug, duration, text } = formatter(locale);
+  const basic = translator(clinicalMessages, locale)('basicInfusion');
+  return {
+    hanging: text(programmed.hanging),
+    drug: programmed.drug ? drug(programmed.drug) : basic,
+    syringeSize: quantity(programmed.syringeSizeMl ?? 0, 'mL'),
+    weight: quantity(programmed.weightKg ?? 0, 'kg'),
+    dose: quantity(programmed.doseValue ?? 0, programmed.doseUnit),
+    duration: duration(Math.round(programmed.minutes * 60)),
+    rate: quantity(programmed.rateMlH, 'mL/h'),
+    vtbi: quantity(programmed.vtbiMl, 'mL'),
+  };
+}
+
+function rightValuesOf(brief: Brief, locale: Locale): Record<Field, string> {
+  const { entry, patient, prescription } = brief;
+  const { dose, rateMlH, volumeMl } = answerTo(brief);
+  const vtbi = sensibleVtbi(brief) ?? { min: volumeMl, max: volumeMl };
+  const right = {
+    hanging: prescription.drugName,
+    drug: entry,
+    syringeSizeMl: syringeFor(entry),
+    weightKg: patient.weightKg,
+    doseValue: dose?.value ?? rateMlH,
+    doseUnit: dose?.unit ?? 'mL/h',
+    rateMlH,
+    vtbiMl: vtbi.max,
+    minutes: prescription.kind === 'timed' ? prescription.minutes : 0,
+  };
+  const values = valuesOf(right, locale);
+  const range = translator(practiceMessages, locale)('range', { min: vtbi.min, max: values.vtbi });
+  return { ...values, vtbi: range };
+}
+
+export interface FieldWords {
+  label: string;
+  typed: string;
+  /** Null where what was typed is right. */
+  correction: string | null;
+}
+
+export function fieldsInWords(
+  { brief, programmed, fields }: Feedback,
+  locale: Locale,
+): FieldWords[] {
+  if (!programmed) return [];
+  const t = translator(practiceFeedbackMessages, locale);
+  const term = translator(clinicalMessages, locale);
+  const typed = valuesOf(programmed, locale);
+  const right = rightValuesOf(brief, locale);
+  return fields.map(({ field, isRight }) => ({
+    label:
+      field === 'hanging' || field === 'drug' || field === 'syringeSize'
+        ? t(`field.${field}`)
+        : term(`field.${field}`),
+    typed: typed[field],
+    correction: isRight ? null : t('shouldBe', { value: right[field] }),
+  }));
+}
