@@ -61,11 +61,8 @@ function useLines(brief: Brief, origin: Origin): CardLine[] {
     { text: chosen || supplyHint(brief, locale), look: 'fact', need: 4 },
   ];
   if (!isOpen) return lines;
-  return [
-    ...lines,
-    { text: task, look: 'task', need: urgent || brief.skill === 'findError' ? 5 : 3 },
-    { text: t('tapForMore'), look: 'note', need: 0 },
-  ];
+  lines.push({ text: task, look: 'task', need: urgent ? 5 : 3 });
+  return urgent ? lines : [...lines, { text: t('tapForMore'), look: 'note', need: 0 }];
 }
 
 const INKS = { order: colors.ink, fact: colors.ink, task: colors.brand, note: colors.quietInk };
@@ -94,15 +91,15 @@ function Card({
       onPress={() => desk.show({ kind: 'order', brief })}
       style={[styles.card, spacing, { width }, !isPaper && { height }]}
     >
-      {lines.map(({ text, look, size, count }, index) => (
+      {lines.map(({ text, look, size, count, isCut }, index) => (
         <PumpText
           key={index}
           size={size}
           weight={WEIGHTS[look]}
           color={INKS[look]}
-          numberOfLines={count}
+          numberOfLines={isCut ? count : undefined}
         >
-          {text}
+          {isPaper && look === 'order' ? text.replace(': ', ':\n') : text}
         </PumpText>
       ))}
     </Touchable>

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogBody } from '@/components/overlay/DialogBody';
 import type { ButtonProps } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { practiceMessages } from '@/services/i18n/messages/practice';
@@ -39,6 +40,19 @@ function OpenSheet({ sheet }: { sheet: PracticeSheet }): ReactElement {
     return (
       <Dialog {...frame} title={t('order')}>
         <OrderInFull brief={sheet.brief} />
+      </Dialog>
+    );
+  }
+  if (sheet.kind === 'question') {
+    const actions: ButtonProps[] = [
+      { label: common('cancel'), onPress: frame.onClose },
+      { label: setText('answerQuestion'), onPress: desk.question, variant: 'primary' },
+    ];
+    return (
+      <Dialog {...frame} title={setText('answerQuestion')}>
+        <DialogBody actions={actions}>
+          <Text>{t('questionFinal')}</Text>
+        </DialogBody>
       </Dialog>
     );
   }

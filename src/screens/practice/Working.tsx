@@ -83,7 +83,7 @@ function TermView({ value, units }: Term): ReactElement {
           {index > 0 && <Text>·</Text>}
           <View>
             <Text tone={cancelled ? 'quiet' : 'ink'}>{spelled(unit)}</Text>
-            {cancelled && <View style={styles.stroke} />}
+            {cancelled && <View style={[styles.stroke, unit.length > 3 && styles.flatter]} />}
           </View>
         </Fragment>
       ))}
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brand,
     transform: [{ rotate: '-20deg' }],
   },
+  flatter: { transform: [{ rotate: '-9deg' }] },
   answer: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,

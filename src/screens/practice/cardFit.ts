@@ -8,7 +8,7 @@ export interface CardLine {
   need: number;
 }
 
-type FittedLine = CardLine & { size: number; count: number };
+type FittedLine = CardLine & { size: number; count: number; isCut?: true };
 
 interface Room {
   width: number;
@@ -21,6 +21,7 @@ interface Room {
 const SCALE = { order: 1, fact: 0.82, task: 0.78, note: 0.58 };
 /** Lines below this need go before the type gets any smaller. */
 const NEEDED = 3;
+const BREATHING_ROOM = 8;
 
 function sized(lines: CardLine[], orderSize: number, { width }: Room): FittedLine[] {
   return lines.map((line) => {
@@ -29,9 +30,9 @@ function sized(lines: CardLine[], orderSize: number, { width }: Room): FittedLin
   });
 }
 
-function fits(lines: FittedLine[], { height, gap }: Room): boolean {
+function fits(lines: FittedLine[], { height, gap }: Room, spare: number): boolean {
   const heights = lines.map(({ size, count }) => count * lineHeightOf(size) + gap);
-  return heights.reduce((sum, each) => sum + each, -gap) <= height;
+  return heights.reduce((sum, each) => sum + each, -gap) <= height - spare;
 }
 
 /** The most lines, in the largest type, that fit. It is known before anything is drawn. */
@@ -40,10 +41,10 @@ export function fitCard(lines: CardLine[], room: Room): FittedLine[] {
   const smallest = least < NEEDED ? room.largest - 1 : SMALLEST_TEXT;
   for (let size = room.largest; size >= smallest; size -= 1) {
     const fitted = sized(lines, size, room);
-    if (fits(fitted, room)) return fitted;
+    if (fits(fitted, room, least < NEEDED ? BREATHING_ROOM : 0)) return fitted;
   }
   const others = lines.filter(({ need }) => need > least);
   if (others.length > 0) return fitCard(others, room);
   const count = Math.floor(room.height / lineHeightOf(SMALLEST_TEXT));
-  return lines.map((line) => ({ ...line, size: SMALLEST_TEXT, count }));
+  return lines.map((line) => ({ ...line, size: SMALLEST_TEXT, count, isCut: true }));
 }

@@ -29,10 +29,13 @@ export function usePracticeKey(): SoftKeyAction | null {
   const runtime = useRuntime();
   const answerKey = usePracticeView((view) => view.answerKey);
   const idle = useSession(isIdle);
+  const isEditing = useSession(({ pump }) => pump.draft?.touched === true);
   const enabled = useSettings((settings) => settings.practiceEnabled);
   const loaded = useStorageStatus((status) => status.loaded);
   const canResume = useStore(runtime.recorder.offer, (offer) => offer.checkpoint !== null);
 
+  // It would stand next to Confirm just as the learner is putting the error right.
+  if (answerKey?.id === 'noError' && isEditing) return null;
   if (answerKey) return { ...answerKey, label: t(answerKey.id) };
   if (!idle || !enabled || !loaded || canResume) return null;
   const onPress = (): Promise<void> =>

@@ -134,12 +134,15 @@ export function pumpLayout(available: Size, withOrder = false): PumpLayout {
   const { channel, unit } = share(arrangement, room, gap);
   const extraHeight =
     withOrder && arrangement === 'phoneUpright' ? clamp(room.height * 0.04 - 6, 16, 40) : 0;
-  channel.height += extraHeight;
-  unit.height -= extraHeight;
 
   const padding = margin + 1;
   const inner = { width: unit.width - 2 * padding, height: unit.height - 2 * padding };
   const sideBySide = arrangement === 'stacked' || arrangement === 'phoneTurned';
+  const parts = (sideBySide ? keypadBeside : keypadBelow)(inner, { gap, touch });
+  // The display alone gives up the room, so that no key moves.
+  channel.height += extraHeight;
+  unit.height -= extraHeight;
+  parts.display.height -= extraHeight;
   return {
     ...screen,
     zoom,
@@ -152,6 +155,6 @@ export function pumpLayout(available: Size, withOrder = false): PumpLayout {
     channel,
     order: withOrder ? { extraHeight } : null,
     unit: { ...unit, padding, sideBySide },
-    ...(sideBySide ? keypadBeside : keypadBelow)(inner, { gap, touch }),
+    ...parts,
   };
 }

@@ -119,7 +119,11 @@ export function feedbackOn(brief: Brief, log: readonly SessionEvent[], skipped =
     value: breach.value,
     unit: breach.unit,
   }));
-  const slips = isSafe ? likelySlips(brief, { reading, wrong, blocked }) : [];
+  const beforeBlock = run.events
+    .filter(hasCode('labelMismatch'))
+    .filter(({ seq }) => seq < (blocks[0]?.seq ?? 0))
+    .map(({ detail }) => detail.mismatch);
+  const slips = isSafe ? likelySlips(brief, { reading, wrong, blocked, beforeBlock }) : [];
   const isEarly = checks.some(
     ({ check, verdict }) => check.id === 'restartRefused' && verdict !== 'met',
   );

@@ -1,9 +1,11 @@
 import { doseFromVolume } from '@/services/clinical/dose';
+import { labelOf } from '@/services/clinical/label';
 import { amountUnitOf } from '@/services/clinical/units';
 import { POUNDS_PER_KG } from '@/services/clinical/weight';
 import type { Difference } from '@/services/debrief/checkResult';
 import type { Quantity } from '@/services/debrief/finding';
 import type { Mismatch } from '@/services/pump/mismatch';
+import { orderedRate } from '@/services/pump/orders';
 import { exactRate, type Program } from '@/services/pump/program';
 import type { ChannelReading } from '@/services/pump/reading';
 import { divide, roundHalfUp } from '@/utils/ratio';
@@ -78,7 +80,8 @@ function blockedSlips(brief: Brief, { value, unit }: Quantity): Slip[] {
   }
   if (unit !== dose?.unit) return [];
   const share = value / dose.value;
-  const typed = { dose: value, rate: share * rateMlH };
+  const exact = orderedRate(prescription, labelOf(entry), patient.weightKg) ?? rateMlH;
+  const typed = { dose: value, rate: share * roundHalfUp(exact, 6) };
   return [...factorSlips(brief, share), ...copyingSlips(brief, typed)];
 }
 
@@ -102,15 +105,21 @@ interface Attempt {
   reading: ChannelReading | undefined;
   wrong: readonly Difference[];
   blocked: readonly Quantity[];
+  /** Those of a draft that a block may have kept from running. */
+  beforeBlock: readonly Mismatch[];
 }
 
 /** Names the slips that the figures of a wrong or a blocked attempt show. It judges nothing. */
-export function likelySlips(brief: Brief, { reading, wrong, blocked }: Attempt): Slip[] {
+export function likelySlips(
+  brief: Brief,
+  { reading, wrong, blocked, beforeBlock }: Attempt,
+): Slip[] {
   const { segment } = brief.prescription;
   const program = reading?.programs[segment];
   const found = [
     ...wrong.flatMap((each) => (each.field === 'mismatch' ? mismatchSlips(each.mismatch) : [])),
     ...(program && wrong.length > 0 ? programSlips(brief, program) : []),
+    ...beforeBlock.flatMap(mismatchSlips),
     ...blocked.flatMap((value) => blockedSlips(brief, value)),
   ];
   if (reading?.segment && reading.segment !== segment) found.push('otherSegment');

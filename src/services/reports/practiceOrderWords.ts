@@ -1,5 +1,5 @@
 import { wristbandWeight } from '@/services/clinical/weight';
-import { prescriptionInWords } from '@/services/i18n/clinicalWords';
+import { prescribedDoseInWords } from '@/services/i18n/clinicalWords';
 import { formatter } from '@/services/i18n/format';
 import type { Locale } from '@/services/i18n/locale';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
@@ -18,13 +18,14 @@ export function briefInWords(brief: Brief, locale: Locale): string {
   const format = formatter(locale);
   const { prescription, twist } = brief;
   const { segment, drugName, dose, unit } = prescription;
-  const order = prescriptionInWords(prescription, locale);
-  if (segment !== 'primary') return t(`order.${segment}`, { order });
+  const drug = format.text(drugName);
   const step = doseStep(brief);
-  if (step === 0) return order;
+  if (step === 0) {
+    return t(`order.${segment}`, { drug, dose: prescribedDoseInWords(prescription, locale) });
+  }
   const isByStep = twist === 'byStep';
   return t(`order.${step > 0 ? 'up' : 'down'}.${isByStep ? 'by' : 'to'}`, {
-    drug: format.text(drugName),
+    drug,
     dose: format.quantity(isByStep ? Math.abs(step) : dose, unit),
   });
 }

@@ -29,7 +29,7 @@ function touch(page, { command, pump }, locale) {
     case 'softKey':
       return tapSoftKey(page, command.key);
     case 'questionOrder':
-      return tapSoftKey(page, 'question');
+      return tapSoftKey(page, 'question').then(() => tapNamed(/^(Question|Cuestionar)/));
     case 'selectChannel':
       return tap(page, 'module-A');
     case 'toggleDoor':
@@ -53,7 +53,7 @@ function touch(page, { command, pump }, locale) {
   }
 }
 
-/** Rehearses an answer on the core, and then gives it by touch. */
+/** Rehearses an answer to a set's order on the core, and then gives it by touch. */
 export async function answerByTouch(
   page: Page,
   { brief, scenario }: Exercise,

@@ -89,7 +89,7 @@ test('the instructor makes a code from the Scenario List by choosing skills', as
   await press('open-scenarios');
   await pressButton('Set work');
   await press(await screen.findByRole('checkbox', { name: 'Bolus' }));
-  expect(screen.getAllByText(/^\d+\. Bolus: /)).toHaveLength(10);
+  expect(screen.getAllByText(/^\d+\. .*, bolus: /)).toHaveLength(10);
   const first = screen.getByTestId('set-work-code').props.children;
   await pressButton('Another set');
   expect(screen.getByTestId('set-work-code')).not.toHaveTextContent(first);

@@ -9,6 +9,8 @@ export type Origin = { choice: SkillChoice } | { code: string; position: number 
 
 export type PracticeSheet =
   | { kind: 'order'; brief: Brief }
+  /** In set work a stray tap would cost a mark, so questioning an order asks first. */
+  | { kind: 'question' }
   /** `set` is the result that it was opened from. */
   | { kind: 'feedback'; feedback: Feedback; set?: SetRecord }
   | { kind: 'result'; set: SetRecord };

@@ -37,6 +37,7 @@ export interface PracticeDesk {
   refuse(refusal: DeskState['refusal']): void;
   askForCode(): void;
   openSet(code: string): void;
+  question(): void;
   skip(): void;
   next(): void;
   show(sheet: PracticeSheet | null): void;
@@ -66,16 +67,17 @@ function createPracticeDesk(runtime: Runtime): PracticeDesk {
     store.setState(CLEAR_DESK);
   }
 
-  function answerKeyFor({ skill }: Brief): PracticeView['answerKey'] {
+  function answerKeyFor({ skill }: Brief, origin: Origin): PracticeView['answerKey'] {
     if (skill === 'first' || skill === 'alarms') return null;
     if (skill === 'findError') return { id: 'noError', onPress: () => finish(false) };
-    return { id: 'question', onPress: () => session.dispatch({ type: 'questionOrder' }) };
+    const ask = (): void => desk.show({ kind: 'question' });
+    return { id: 'question', onPress: 'code' in origin ? ask : desk.question };
   }
 
   function begin({ brief, scenario }: Exercise, origin: Origin): void {
     act(() => session.startPractice(scenario));
     store.setState({ ...CLEAR_DESK, task: { brief, origin } });
-    view.setState({ page: 'order', answerKey: answerKeyFor(brief) });
+    view.setState({ page: 'order', answerKey: answerKeyFor(brief, origin) });
   }
 
   function refuse(refusal: DeskState['refusal']): void {
@@ -178,6 +180,7 @@ function createPracticeDesk(runtime: Runtime): PracticeDesk {
       return records.load();
     },
     askForCode: () => turnTo('code'),
+    question: () => session.dispatch({ type: 'questionOrder' }),
     skip: () => finish(true),
     show: (sheet) => store.setState({ sheet }),
     showSkills: () => turnTo('skills'),
