@@ -29,7 +29,7 @@ function otherRightWays(brief) {
 
 /** Each slip that this order leaves room for: its name, and what is typed wrong. */
 function plantedSlips(brief, { namesakes, lookAlike }) {
-  const { entry, skill, patient, prescription } = brief;
+  const { entry, skill, patient } = brief;
   const { dose, rate, duration } = rightFigures(brief);
   const choosesEntry = skill !== 'titration' && skill !== 'bolus';
   const other = namesakes.find(

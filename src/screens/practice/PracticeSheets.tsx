@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Dialog } from '@/components/overlay/Dialog';
 import { DialogBody } from '@/components/overlay/DialogBody';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useCommands } from '@/screens/pump/useCommands';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { practiceMessages } from '@/services/i18n/messages/practice';
@@ -30,6 +31,9 @@ function OpenSheet({ sheet }: { sheet: PracticeSheet }): ReactElement {
   const desk = usePracticeDesk();
   const goesOn = useDeskState(hasNextOrder);
   const [name, setName] = useState('');
+  // Opening a clamp from a bag's own sheet can be what finishes the order.
+  const { read } = useCommands();
+  useEffect(() => read(null), [read]);
   const frame = {
     onClose: () => desk.show(null),
     maxWidth: 600,

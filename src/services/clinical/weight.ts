@@ -18,15 +18,11 @@ export function wristbandWeight({ weightKg, weightUnit }: TrueWeight): number {
   return roundHalfUp(multiply(weightKg, PER_KG[weightUnit]), 4);
 }
 
-/** Pounds may be converted by 2.2, by 2.205 or by the legal factor, to one, two or three decimals. */
+/** Pounds may be converted by 2.2 or by the legal factor, to one, two or three decimals. */
 export function rightWeights(patient: TrueWeight): number[] {
   if (patient.weightUnit !== 'lb') return [patient.weightKg];
   const pounds = wristbandWeight(patient);
-  const converted = [
-    divide(pounds, POUNDS_PER_KG),
-    divide(pounds, 2.205),
-    multiply(pounds, KG_PER_LEGAL_POUND),
-  ];
+  const converted = [divide(pounds, POUNDS_PER_KG), multiply(pounds, KG_PER_LEGAL_POUND)];
   const rounded = converted.flatMap((kg) => [1, 2, 3].map((decimals) => roundHalfUp(kg, decimals)));
   return [patient.weightKg, ...rounded];
 }
