@@ -7,7 +7,7 @@ import FlashMessage, {
 } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, shadow, space, type Tone } from '../theme';
+import { colors, radius, shadow, space, TOUCH_TARGET, type Tone } from '../theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { TONE_ICONS } from '../ui/toneIcons';
@@ -55,7 +55,9 @@ function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
   };
 
   return (
-    <View style={[styles.stage, { marginTop: insets.top, marginBottom: insets.bottom }]}>
+    <View
+      style={[styles.stage, { marginTop: insets.top + TOUCH_TARGET, marginBottom: insets.bottom }]}
+    >
       <View style={[styles.card, tone === 'danger' && styles.danger, !action && styles.passive]}>
         <View>
           <ToneIcon size={20} color={colors.surface} />
