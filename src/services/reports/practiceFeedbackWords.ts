@@ -45,16 +45,21 @@ function givenInWords({ given, verdict, brief }: Feedback, locale: Locale): Sent
   return [t('wouldGet', words), standing !== 'right' && t(`share.${measure}.${standing}`, size)];
 }
 
+export function missedInWords({ missedAction }: Feedback, locale: Locale): string | null {
+  const action = missedAction && translator(actionMessages, locale)(missedAction);
+  return action && translator(practiceFeedbackMessages, locale)('missedAction', { action });
+}
+
 /** What happened, and what it meant for the patient. */
 export function outcomeInWords(feedback: Feedback, locale: Locale): string {
   const t = translator(practiceFeedbackMessages, locale);
   const { quantity } = formatter(locale);
-  const { brief, blocked, missedAction } = feedback;
+  const { brief, blocked } = feedback;
   const values = [...new Set(blocked.map(({ value, unit }) => quantity(value, unit)))].join('; ');
   const sentences = [
     ...safetyInWords(feedback, locale),
     troubleInWords(brief, locale),
-    missedAction && t('missedAction', { action: translator(actionMessages, locale)(missedAction) }),
+    missedInWords(feedback, locale),
     ...givenInWords(feedback, locale),
     values && t('blocked', { values }),
   ];

@@ -53,7 +53,12 @@ export function patientInWords({ patient }: Brief, locale: Locale): string {
 
 /** `Adult, 176 lb · Bag: 4 mg/250 mL` */
 export function givensInWords(brief: Brief, locale: Locale): string {
-  return `${patientInWords(brief, locale)} · ${supplyInWords(brief, locale)}`;
+  const { fromDose, prescription } = brief;
+  const dose = fromDose && formatter(locale).quantity(fromDose, prescription.unit);
+  const running = dose && translator(practiceMessages, locale)('wasRunning', { dose });
+  return [patientInWords(brief, locale), supplyInWords(brief, locale), running]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** The soft limits, as a drug reference would give them. Null unless the entry has both. */
@@ -82,8 +87,9 @@ export function troubleInWords({ skill, twist }: Brief, locale: Locale): string 
 export function answerInWords(brief: Brief, locale: Locale): string {
   if (brief.twist === 'unsafe') return translator(setWorkMessages, locale)('answerQuestion');
   const { quantity } = formatter(locale);
-  const { dose, rateMlH } = answerTo(brief);
+  const { dose, rateMlH, volumeMl } = answerTo(brief);
   const rate = quantity(rateMlH, 'mL/h');
-  const figures = dose ? `${quantity(dose.value, dose.unit)} · ${rate}` : rate;
+  const vtbi = `${translator(clinicalMessages, locale)('field.vtbi')} ${quantity(volumeMl, 'mL')}`;
+  const figures = dose ? `${quantity(dose.value, dose.unit)} · ${rate}` : `${rate} · ${vtbi}`;
   return troubleInWords(brief, locale) ?? figures;
 }

@@ -9,7 +9,7 @@ import { countRight, type SetRecord } from '@/services/practice/progress';
 import { spacedCode } from '@/services/practice/setWork';
 
 import { html, type Markup } from './html';
-import { fieldsInWords } from './practiceFeedbackWords';
+import { fieldsInWords, missedInWords } from './practiceFeedbackWords';
 import { answerInWords, briefInWords, givensInWords } from './practiceOrderWords';
 import { printedPage } from './printedPage';
 
@@ -40,9 +40,12 @@ export function setByline({ code, answeredAt, attempt }: SetRecord, locale: Loca
 function givenAnswer(feedback: Feedback, locale: Locale): string {
   const { questioned, programmed, verdict } = feedback;
   if (questioned) return translator(setWorkMessages, locale)('answerQuestion');
+  const missed = verdict !== 'skipped' && missedInWords(feedback, locale);
+  if (missed) return missed;
   if (!programmed || verdict === 'skipped') return '–';
   const wrong = fieldsInWords(feedback, locale).filter(({ correction }) => correction);
   if (wrong.length > 0) return wrong.map(({ label, typed }) => `${label} ${typed}`).join(' · ');
+  if (feedback.brief.skill === 'alarms') return translator(setWorkMessages, locale)('stepsDone');
   const { quantity } = formatter(locale);
   const { doseValue, doseUnit, rateMlH } = programmed;
   const figures = [doseValue && quantity(doseValue, doseUnit), quantity(rateMlH, 'mL/h')];

@@ -1,8 +1,7 @@
 import type { InjectableAlarm } from '@/services/pump/alarmPolicy';
 import type { OcclusionSite } from '@/services/pump/commands';
+import { BLANK_STEP } from '@/services/scenario/authoring/stepDraft';
 import type { LearnerAction } from '@/services/scenario/learnerActions';
-import type { ScenarioStep } from '@/services/scenario/scenarioShape';
-import { NO_TEXT } from '@/utils/bilingual';
 
 import { containerOf, never, PRACTICE_SLOT, programOf, type Plan } from '../exercise';
 import { syringeFor } from '../entryUses';
@@ -36,30 +35,13 @@ export function alarmTwistOf(twist: Twist): AlarmTwist | null {
   return ALARM_TWISTS.find((each) => each === twist) ?? null;
 }
 
-function stepRaising(event: InjectableAlarm, site: OcclusionSite | null): ScenarioStep {
-  return {
-    id: 'alarm',
-    waitFor: null,
-    offsetSec: 0,
-    moduleSlot: PRACTICE_SLOT,
-    event,
-    site,
-    container: null,
-    power: 'unchanged',
-    batteryPct: null,
-    clockSpeed: 'unchanged',
-    orders: [],
-    cue: NO_TEXT,
-    learnerCue: NO_TEXT,
-  };
-}
-
 export function planAlarm(draw: Draw): Plan | null {
   const { entry, random } = draw;
   const twist = alarmTwistOf(draw.twist);
   const brief = drawDrip(draw);
   if (!twist || !brief || (syringeFor(entry) && NEED_A_BAG.includes(twist))) return null;
   const { alarm, sites = [], actions } = DRILLS[twist];
+  const site = pickAny(sites, random);
   // An empty bag raises its alarm by itself.
   const isDry = twist === 'dry';
   return {
@@ -68,7 +50,9 @@ export function planAlarm(draw: Draw): Plan | null {
       hanging: { ...containerOf(entry), volumeMl: isDry ? 0 : null },
       programmed: programOf(entry, { doseValue: brief.prescription.dose }),
     },
-    steps: isDry ? [] : [stepRaising(alarm, pickAny(sites, random))],
+    steps: isDry
+      ? []
+      : [{ ...BLANK_STEP, id: 'alarm', moduleSlot: PRACTICE_SLOT, event: alarm, site }],
     checks: [
       { kind: 'sequence', id: 'sequence', slot: PRACTICE_SLOT, alarm, actions },
       never('restartRefused'),

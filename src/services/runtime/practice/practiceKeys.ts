@@ -21,6 +21,9 @@ function typeCode({ services }: Runtime, desk: PracticeDesk, key: HardKey): void
 /** The keypad on practice's own pages. It says whether the key was used. */
 export function takePracticeKey(runtime: Runtime, desk: PracticeDesk, key: HardKey): boolean {
   const { page } = runtime.practiceView.getState();
+  const { sheet } = desk.store.getState();
+  // A keyboard reaches the keypad under a sheet. Only ENTER, for the next order, may act.
+  if (sheet && !(sheet.kind === 'feedback' && !sheet.set && key === 'enter')) return true;
   const leavesMenu = key === 'channelSelect' && page !== 'answered';
   if (page === null || page === 'order' || leavesMenu) return false;
 

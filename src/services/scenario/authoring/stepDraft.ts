@@ -12,7 +12,7 @@ type Modules = readonly Pick<ScenarioModule, 'slot' | 'type' | 'attached'>[];
 
 const USUAL_INTERVAL_SEC = 60;
 
-const BLANK_STEP: Omit<StepDraft, 'id'> = {
+export const BLANK_STEP: Omit<ScenarioStep, 'id'> = {
   waitFor: null,
   offsetSec: 0,
   moduleSlot: null,

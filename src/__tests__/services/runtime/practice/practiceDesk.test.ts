@@ -68,6 +68,7 @@ test('a set gives nothing away until its end, and goes on after a reload', async
   }
   const verdicts = app.state().sheet.set.answers.map(({ verdict }) => verdict);
   expect(verdicts).toEqual(['skipped', ...Array(9).fill('right')]);
+  app.desk.show(null);
   app.keys('cancel', ...CODE, 'enter');
   expect(app.records().progress.sets.map(({ attempt }) => attempt)).toEqual([2, 1]);
 });
