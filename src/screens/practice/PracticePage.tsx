@@ -57,7 +57,7 @@ function CodeEntry(): ReactElement {
       <PageTitle title={t('setWork')} detail={t('code')} />
       <View style={styles.middle}>
         <PumpText centered testID="set-code" aria-live="polite" size={size} weight="semiBold">
-          {spacedCode(typed.padEnd(CODE_LENGTH, '–'))}
+          {spacedCode(typed.padEnd(CODE_LENGTH, '·'))}
         </PumpText>
       </View>
     </>

@@ -43,5 +43,7 @@ export function PracticeSoftKeys(): ReactElement {
       ? [key('exit', desk.close), key('setWork', desk.askForCode), key('reset', reset)]
       : [key('skills', desk.showSkills)];
   if (outcome) keys.push(key('seeResult', () => desk.show(outcome)));
-  return <SoftKeyBar keys={keys} fix={goesOn ? key('nextOrder', desk.next) : null} />;
+  // Not at the end of the row, where a double tap would land on the next order's answer key.
+  if (goesOn) keys.unshift(key('nextOrder', desk.next));
+  return <SoftKeyBar keys={keys} fix={null} />;
 }

@@ -7,11 +7,8 @@ import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 import { openPanel, press, pressButton, renderApp } from '../../support/renderApp';
 import { builtInBook, program, solve } from '../../support/student';
 
-/** The pump's keys follow raw touches, so they are worked as a screen reader would. */
 async function tapKeys(...testIds) {
-  for (const testId of testIds) {
-    await act(async () => fireEvent(screen.getByTestId(testId), 'accessibilityTap'));
-  }
+  for (const testId of testIds) await press(testId);
 }
 
 const briefOn = ({ runtime }) => practiceDeskOf(runtime).store.getState().task.brief;
@@ -79,9 +76,9 @@ test('a finished set is shared as a PDF with the learner’s name', async () => 
   }
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Ada');
   await pressButton('Share PDF');
-  const [file] = bedside.device.files.shared;
+  const [file] = bedside.device.files.pdfs;
   expect(file.name).toBe(`infudojo-${code}.pdf`);
-  expect(file.text).toContain('Ada: 10 of 10 right');
+  expect(file.html).toContain('Ada: 10 of 10 right');
 });
 
 test('the instructor makes a code from the Scenario List by choosing skills', async () => {

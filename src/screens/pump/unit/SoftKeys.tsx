@@ -15,6 +15,9 @@ import { useCommands } from '../useCommands';
 import { useLayout } from '../useLayout';
 import { SoftKeyBar, type SoftKeyAction } from './SoftKeyBar';
 
+/** No practice order calls for these, and on a phone they would push those that it does behind More. */
+const NOT_IN_PRACTICE: SoftKey[] = ['careArea', 'volumeInfused', 'hold'];
+
 export const SoftKeys = memo(function SoftKeys(): ReactElement {
   return usePracticeView(ownsDisplay) ? <PracticeSoftKeys /> : <PumpSoftKeys />;
 });
@@ -23,8 +26,9 @@ function PumpSoftKeys(): ReactElement {
   const t = useTranslator(pumpKeyMessages);
   const { press } = useCommands();
   const { softKeys, order } = useLayout();
-  // A practice order comes with its care area.
-  const keys = usePump(useShallow(pageKeys)).filter((key) => !order || key !== 'careArea');
+  const keys = usePump(useShallow(pageKeys)).filter(
+    (key) => !order || !NOT_IN_PRACTICE.includes(key),
+  );
   const fix = usePump((pump) => offeredFix(pump)?.key);
   const practiceKey = usePracticeKey();
   const letterKeys = useLetterKeys(softKeys.columns - keys.length - (fix || practiceKey ? 1 : 0));
