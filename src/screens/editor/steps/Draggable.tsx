@@ -49,7 +49,11 @@ export function DraggableRow(props: DraggableRowProps): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
-      style={[isHeld && styles.held, translateY !== 0 && { transform: [{ translateY }] }]}
+      style={[
+        styles.row,
+        isHeld && styles.held,
+        translateY !== 0 && { transform: [{ translateY }] },
+      ]}
     >
       {children}
     </View>
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     gap: 2,
     cursor: 'pointer',
   },
+  row: { width: '100%' },
   held: { zIndex: 1, opacity: 0.92, boxShadow: shadow.raised },
 });

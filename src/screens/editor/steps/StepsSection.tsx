@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors, space, TOUCH_TARGET } from '@/components/theme';
+import { colors, radius, space, TOUCH_TARGET } from '@/components/theme';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -56,9 +56,9 @@ export function StepsSection(): ReactElement {
     <Section title={t('title')} description={t(ids.length > 0 ? 'hint' : 'empty')}>
       <TextScaleGauge onScale={setTextScale} />
       {ids.length > 0 && (
-        <Card flush style={!isGrid && styles.bare}>
+        <Card flush style={[styles.frame, !isGrid && styles.bare]}>
           {isGrid && <ColumnHeadings {...layout} />}
-          <View ref={attach} collapsable={false}>
+          <View ref={attach} collapsable={false} style={styles.rows}>
             {ids.map((id, index) => (
               <StepRow key={id} index={index} grid={grid} layout={layout} options={options} />
             ))}
@@ -71,14 +71,20 @@ export function StepsSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Clipping every row to the round corners would slow each key press.
+  frame: { overflow: 'visible', paddingBottom: space.md },
+  // A browser measures each item of a column again after a key press, but not of a wrapped row.
+  rows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   headings: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: space.xs,
     padding: space.sm,
     backgroundColor: colors.body,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
   },
   overHandle: { width: TOUCH_TARGET },
   overButtons: { width: BUTTONS_WIDTH },
-  bare: { backgroundColor: 'transparent', borderWidth: 0 },
+  bare: { backgroundColor: 'transparent', borderWidth: 0, paddingBottom: 0 },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { space } from '@/components/theme';
@@ -31,6 +31,7 @@ export function WindowedRow(props: WindowedRowProps): ReactElement {
   }
   return (
     <View
+      style={styles.drawn}
       onLayout={({ nativeEvent }) => setMeasured({ layout, height: nativeEvent.layout.height })}
       onFocus={() => grid.window.store.setState({ focused: index })}
     >
@@ -40,5 +41,7 @@ export function WindowedRow(props: WindowedRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // As layers of their own, the other rows cost a browser little when one of them changes.
+  drawn: { width: '100%', ...Platform.select({ web: { willChange: 'transform' } }) },
   name: { padding: space.lg },
 });
