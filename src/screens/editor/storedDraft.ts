@@ -13,7 +13,9 @@ export function draftKey(scenarioId: string | undefined): string {
   return scenarioId ? `scenarioDraft:${scenarioId}` : 'newScenarioDraft';
 }
 
-function keepStoring(store: EditorStore, key: string, runtime: Runtime): () => void {
+type StopStoring = (lastChanges: 'keep' | 'drop') => void;
+
+function keepStoring(store: EditorStore, key: string, runtime: Runtime): StopStoring {
   const { clock } = runtime.services;
   let cancelWrite: (() => void) | null = null;
 
@@ -29,25 +31,29 @@ function keepStoring(store: EditorStore, key: string, runtime: Runtime): () => v
   const stopWatchingForm = store.subscribe((now, before) => {
     if (now.draft !== before.draft) cancelWrite ??= clock.after(WRITE_DELAY_MS, writePending);
   });
-  return () => {
+  return (lastChanges) => {
     stopWatchingApp();
     stopWatchingForm();
+    if (lastChanges === 'keep') writePending();
     cancelWrite?.();
+    cancelWrite = null;
   };
 }
 
 /** Stores the draft as it changes. Returns the function that ends that and removes it. */
 export function useStoredDraft(store: EditorStore, key: string): () => Promise<unknown> {
   const runtime = useRuntime();
-  const stop = useRef<() => void>(undefined);
+  const stop = useRef<StopStoring>(undefined);
 
   useEffect(() => {
-    stop.current = keepStoring(store, key, runtime);
-    return stop.current;
+    const stopStoring = keepStoring(store, key, runtime);
+    stop.current = stopStoring;
+    // A browser's own Back button closes the form without a question.
+    return () => stopStoring('keep');
   }, [store, key, runtime]);
 
   return useCallback(() => {
-    stop.current?.();
+    stop.current?.('drop');
     return runtime.documents.remove(key);
   }, [key, runtime]);
 }

@@ -80,7 +80,6 @@ test('a 51st step cannot be added', async () => {
 test('each scenario’s draft comes back after a restart, and can be discarded', async () => {
   const { device, repository, wait } = await openEditor({ scenario: scenarioWithSteps(1) });
   form.type('Time offset', '2:');
-  await wait(1000);
   screen.unmount();
 
   await openEditor({ device, repository });
