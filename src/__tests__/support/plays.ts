@@ -13,8 +13,13 @@ export function toNextStep(bedside) {
   return bedside.waitUntil(bedside.pump.clock.pumpMs + dueInMs);
 }
 
+export function toTheEnd(bedside) {
+  while (isUnderWay(bedside.state.run)) toNextStep(bedside);
+  return bedside;
+}
+
 /** Runs to just after the numbered step, and gives the learner 20 s to react. */
-function afterStep(bedside, position) {
+export function afterStep(bedside, position) {
   while (bedside.state.run.snapshots.length < position) toNextStep(bedside);
   return bedside.waitUntil(bedside.pump.clock.pumpMs + seconds(20));
 }
@@ -42,7 +47,7 @@ function startVasopressin(bedside, dose) {
   return bedside.hangSpare('B').program({ slot: 'B', drug, dose, override: dose > 0.04, vtbi: 90 });
 }
 
-function startHeparin(bedside) {
+export function startHeparin(bedside) {
   const drug = libraryDrug('MS:heparin-by-weight');
   bedside.wait(minutes(2)).program({ drug, weightKg: 75, dose: 18, vtbi: 230 });
   return bedside.wait(seconds(30)).soft('bolus').enter(80).enter(10).confirmAndStart();
@@ -57,7 +62,7 @@ function startFluidThenInsulin(bedside, waitMs) {
     .program({ slot: 'B', drug: insulin, weightKg: 60, dose: 0.1, vtbi: 100 });
 }
 
-function startMagnesiumLoad(bedside) {
+export function startMagnesiumLoad(bedside) {
   bedside.wait(minutes(1)).load('B').choose(libraryDrug('OB:magnesium-sulfate-load'));
   return bedside.enter(100).enter(20).confirmAndStart();
 }
@@ -227,6 +232,5 @@ export const PLAYS = {
 export function play(id, manner) {
   const bedside = playing(builtInScenario(id));
   PLAYS[id][manner](bedside);
-  while (isUnderWay(bedside.state.run)) toNextStep(bedside);
-  return bedside;
+  return toTheEnd(bedside);
 }

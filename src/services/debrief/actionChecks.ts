@@ -4,7 +4,8 @@ import type { SessionEvent } from '@/services/session/eventLog';
 
 import type { AlarmResponse } from './alarmResponses';
 import { metIf, notReached, type CheckOf, type Judgement } from './checkResult';
-import { deadlineOf } from './moments';
+import { hadNoTime } from './expectations';
+import { countsFrom, deadlineOf, wasHurried } from './moments';
 import type { Run } from './run';
 
 /** The actions that have nothing left to do once the instructor has cleared an alarm's cause. */
@@ -16,6 +17,8 @@ const FIXES: readonly LearnerAction[] = [
   'lineFixed',
   'containerHung',
 ];
+
+const STOPS: readonly LearnerAction[] = ['paused', 'holdStarted', 'channelOff'];
 
 /** SILENCE and the mains lead belong to every channel. */
 function isOn({ moduleSlot }: SessionEvent, slot: Slot | null): boolean {
@@ -35,12 +38,16 @@ function isDoneForLearner(
 export function judgeAction(run: Run, check: CheckOf<'action'>): Judgement {
   const due = deadlineOf(run, check.by);
   if (!due) return notReached({ code: 'neverCame', moment: check.by });
-  const events = run.events.filter((event) => event.seq > due.orderSeq && isOn(event, check.slot));
+  // A channel that was stopped before the start that the time counts from has run since.
+  const startSeq = STOPS.includes(check.action) ? countsFrom(due, 'started', check.slot) : 0;
+  const sinceSeq = Math.max(due.orderSeq, startSeq);
+  const events = run.events.filter((event) => event.seq > sinceSeq && isOn(event, check.slot));
   const done = events.find(({ by, detail }) => by === 'learner' && detail.code === check.action);
   if (done && done.pumpMs <= due.atMs) return metIf(true, { code: 'done', atMs: done.pumpMs });
   if (events.some((event) => event.pumpMs <= due.atMs && isDoneForLearner(event, check.action))) {
     return notReached({ code: 'instructorStepped' });
   }
+  if (due.passed && wasHurried(run, due, done)) return notReached({ code: 'instructorStepped' });
   if (done) return metIf(false, { code: 'late', atMs: done.pumpMs, dueMs: due.atMs });
   return due.passed ? metIf(false, { code: 'notDone' }) : notReached({ code: 'endedEarly' });
 }
@@ -50,6 +57,20 @@ interface Episode {
   last: AlarmResponse;
   /** How many of the actions have come, in order. */
   done: number;
+  /** The channel was restarted out of turn, and nothing after that makes up for it. */
+  broken: boolean;
+}
+
+/** Programming the channel afresh restarts it too. */
+function noteAction(
+  episode: Episode,
+  actions: readonly LearnerAction[],
+  { detail }: SessionEvent,
+): void {
+  const [next, ...later] = actions.slice(episode.done);
+  const restarts = detail.code === 'restarted' || detail.code === 'started';
+  if (detail.code === next || (restarts && next === 'restarted')) episode.done += 1;
+  else if (restarts && later.includes('restarted')) episode.broken = true;
 }
 
 /** A fault that comes back before the channel is restarted belongs to the same episode. */
@@ -59,15 +80,16 @@ function episodesOf(run: Run, check: CheckOf<'sequence'>): Episode[] {
     if (alarm.kind !== check.alarm || !isOn(alarm.raised, check.slot)) continue;
     const latest = episodes.at(-1);
     if (latest && latest.last.ended?.seq === alarm.raised.seq - 1) latest.last = alarm;
-    else episodes.push({ first: alarm, last: alarm, done: 0 });
+    else episodes.push({ first: alarm, last: alarm, done: 0, broken: false });
   }
 
   let index = -1;
   for (const event of run.events) {
     if (event === episodes[index + 1]?.first.raised) index += 1;
     const episode = episodes[index];
-    const isNext = episode && event.detail.code === check.actions[episode.done];
-    if (isNext && event.by === 'learner' && isOn(event, check.slot)) episode.done += 1;
+    if (!episode || episode.broken) continue;
+    if (event.by === 'learner' && isOn(event, check.slot))
+      noteAction(episode, check.actions, event);
   }
   return episodes;
 }
@@ -104,7 +126,9 @@ export function tally(
 
 export function judgeCount(run: Run, check: CheckOf<'count'>): Judgement {
   const { times, caught } = tally(run, check.event);
-  const mayYetCome = times < check.times && !deadlineOf(run, { after: 'end' })?.passed;
-  if (mayYetCome) return notReached({ code: 'endedEarly' });
+  const wasCutShort =
+    !deadlineOf(run, { after: 'end' })?.passed ||
+    run.courses.some((course) => hadNoTime(run, course));
+  if (times < check.times && wasCutShort) return notReached({ code: 'endedEarly' });
   return metIf(times === check.times, { code: 'counted', times, caught });
 }

@@ -1,10 +1,11 @@
+import type { Mismatch } from '@/services/pump/mismatch';
 import { SLOTS, type Slot } from '@/services/pump/slots';
 import { shownMl, type Volume } from '@/services/pump/volume';
 import { NO_TEXT } from '@/utils/bilingual';
 import { groupBy, type Group } from '@/utils/groupBy';
 
 import type { Extent, Finding } from './finding';
-import { activeProgram, flowingLabel, roleOf } from './flow';
+import { activeProgram, flowingLabel, roleOf, standingAt } from './flow';
 import type { Run } from './run';
 import { missesSecondary, totalMs, type ChannelState } from './stretches';
 import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
@@ -48,10 +49,12 @@ function volumeMlOf(spans: readonly Flowing[]): number {
 
 /** A mismatch that put the dose off an order is told with that dose, and not again here. */
 function mismatchFindings(run: Run, flowing: readonly Flowing[], told: Set<string>): Finding[] {
+  const isTold = ({ slot, share }: ChannelState, mismatch: Mismatch): boolean =>
+    standingAt(share ?? 0) !== 'right' && told.has(JSON.stringify([slot, mismatch]));
   const untold = flowing.flatMap((span) =>
     span.channel.reading.mismatches
       .filter((mismatch) => !(mismatch.field === 'drug' && mismatch.against === 'order'))
-      .filter((mismatch) => !told.has(JSON.stringify([span.channel.slot, mismatch])))
+      .filter((mismatch) => !isTold(span.channel, mismatch))
       .map((mismatch) => ({ ...span, mismatch })),
   );
   return groupBy(untold, ({ mismatch }) => mismatch).map((spans) => {

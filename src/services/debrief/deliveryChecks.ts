@@ -7,7 +7,7 @@ import { metIf, notReached, type CheckOf, type Judgement } from './checkResult';
 import type { Course, Phase } from './courses';
 import { HIGHEST_SHARE, isDelivering, roundShare } from './flow';
 import { gapsOf } from './gaps';
-import { deadlineOf } from './moments';
+import { deadlineOf, type Deadline } from './moments';
 import type { Run } from './run';
 import { lengthMs, totalMs } from './stretches';
 
@@ -82,18 +82,29 @@ export function volumeDelivered(
   return volume;
 }
 
+/** Next moves no fluid, so it can bring the end while a volume is still on its way. */
+function isStillToCome(run: Run, { slot, source }: CheckOf<'volume'>, due: Deadline): boolean {
+  const reading = run.stretches.at(-1)?.channels[slot].reading;
+  if (!reading?.run || !isFrom(reading, source)) return false;
+  return due.skips.some(({ ms }) => ms > 0) && run.endMs <= due.atMs;
+}
+
 export function judgeVolume(run: Run, check: CheckOf<'volume'>): Judgement {
   const due = deadlineOf(run, check.by);
   const opens = check.from && deadlineOf(run, check.from);
   if (check.from && !opens) return notReached({ code: 'neverCame', moment: check.from });
   if (!due) return notReached({ code: 'neverCame', moment: check.by });
 
-  const window = { fromMs: opens?.atMs ?? 0, toMs: due.atMs };
+  // A time in which nothing is due is over once the instructor has skipped past its end.
+  const toMs = check.maxMl === 0 ? due.scriptedMs : due.atMs;
+  const window = { fromMs: opens?.atMs ?? 0, toMs };
   const volume = volumeDelivered(run, check.slot, check.source, window);
   const isOver = volume > fromMl(check.maxMl) + VOLUME_TOLERANCE;
   const isShort = volume < fromMl(check.minMl) - VOLUME_TOLERANCE;
   // That nothing was given proves nothing until the window has closed.
   const isSettled = due.passed || isOver || (!isShort && check.minMl > 0);
-  if (!isSettled) return notReached({ code: 'endedEarly' });
+  if (!isSettled || (isShort && isStillToCome(run, check, due))) {
+    return notReached({ code: 'endedEarly' });
+  }
   return metIf(!isOver && !isShort, { code: 'volume', volumeMl: toMl(volume, 2) });
 }

@@ -5,7 +5,7 @@ import { groupBy, type Group } from '@/utils/groupBy';
 import { divide, multiply } from '@/utils/ratio';
 
 import type { CheckResult } from './checkResult';
-import type { Course, Phase } from './courses';
+import { isGivenInFull, type Course, type Phase } from './courses';
 import { isDeclined } from './expectations';
 import type { DoseFinding, Extent, Finding, Severity } from './finding';
 import { flowingLabel, isFromWrongBag } from './flow';
@@ -60,6 +60,20 @@ function doseDetail(
   return { code: 'dose', prescription, share, ...figures, mismatches, shown, reason };
 }
 
+/** The right dose from a pump that still has the wrong weight or strength only hides the error. */
+function isPutRight({ standing, carriers }: Phase): boolean {
+  const isHidden = carriers.some(({ reading }) => reading.mismatches.some(altersDose));
+  return standing === 'right' && !isHidden;
+}
+
+/** The first or last drops of a secondary, which run at the primary's slower rate. */
+function isSlowRemnant(course: Course, phases: Group<Phase>): boolean {
+  if (course.prescription.segment !== 'secondary' || phases[0].standing !== 'low') return false;
+  const partIn = ({ index, givenBefore }: Phase): number =>
+    (course.phases[index + 1]?.givenBefore ?? course.given) - givenBefore;
+  return isGivenInFull(phases.reduce((rest, phase) => rest - partIn(phase), course.given));
+}
+
 function deviation(run: Run, course: Course, phases: Group<Phase>, isOld: boolean): Finding | null {
   const [first] = phases;
   const carrier = first.carriers.find(({ share }) => share === null) ?? first.carriers[0];
@@ -71,7 +85,7 @@ function deviation(run: Run, course: Course, phases: Group<Phase>, isOld: boolea
     planted: !isOld && first.carriers.every(({ by }) => by === 'scenario' || by === 'instructor'),
     open: course.inForceAtEnd && last === course.phases.at(-1),
     correctedAtMs:
-      next?.standing === 'right' && first.carriers.length === 1 ? next.fromMs : undefined,
+      next && isPutRight(next) && first.carriers.length === 1 ? next.fromMs : undefined,
   };
   const isBrief = isOld && extent.ms <= TIME_TO_FOLLOW_MS;
   if (isBrief && !extent.open) return null;
@@ -110,6 +124,7 @@ export function doseFindings(run: Run, course: Course, checks: readonly CheckRes
   ]);
   return alike
     .filter(([first]) => !(old.has(first) && isDeclined(run, course)))
+    .filter((phases) => !isSlowRemnant(course, phases))
     .flatMap((phases) => deviation(run, course, phases, old.has(phases[0])) ?? [])
     .map((found) => (isAllowedOverlap(found, checks) ? { ...found, severity: 'note' } : found));
 }

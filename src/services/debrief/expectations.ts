@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '@/services/pump/clock';
 import type { Slot } from '@/services/pump/slots';
 import type { LearnerAction } from '@/services/scenario/learnerActions';
 
@@ -35,6 +36,14 @@ export function dryWindows(run: Run, slot: Slot): { fromMs: number; toMs: number
     const closes = deadlineOf(run, check.by);
     return opens && closes ? { fromMs: opens.atMs, toMs: closes.atMs } : [];
   });
+}
+
+/** When Next brings the end, an order or an alarm younger than this has not had its chance. */
+export const LEAST_TIME_TO_ANSWER_MS = MS_PER_MINUTE;
+
+export function hadNoTime(run: Run, { atMs, by }: Course): boolean {
+  const isInstructors = run.ending === 'skipped' || by === 'instructor';
+  return isInstructors && run.endMs - atMs < LEAST_TIME_TO_ANSWER_MS;
 }
 
 /** An order that the learner questioned, as the scenario wanted, and did not carry out. */

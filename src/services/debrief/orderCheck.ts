@@ -1,17 +1,19 @@
 import { roundDose, roundRate } from '@/services/clinical/dose';
-import { MS_PER_MINUTE } from '@/services/pump/clock';
 import { orderedRate } from '@/services/pump/orders';
 import { multiply } from '@/utils/ratio';
 
 import { metIf, notReached, type Judgement, type UnmatchedOrder } from './checkResult';
 import type { Course } from './courses';
-import { isDeclined, isOrderedStop } from './expectations';
+import {
+  dryWindows,
+  hadNoTime,
+  isDeclined,
+  isOrderedStop,
+  LEAST_TIME_TO_ANSWER_MS,
+} from './expectations';
 import { isDelivering, unnamedFluid } from './flow';
 import type { Run } from './run';
 import type { ChannelState } from './stretches';
-
-/** When Next brings the end, an order younger than this has not had its chance. */
-const LEAST_TIME_TO_ANSWER_MS = MS_PER_MINUTE;
 
 /** A primary that waits behind a bolus or a secondary is judged by what it is set to. */
 function isSetAsOrdered({ prescription }: Course, { reading, weightKg }: ChannelState): boolean {
@@ -23,9 +25,16 @@ function isSetAsOrdered({ prescription }: Course, { reading, weightKg }: Channel
   return rate !== null && roundRate(rate) === program.rateMlH;
 }
 
+/** A hold that outlasts the time in which nothing was due is no longer as ordered. */
+function isRightlyStopped(run: Run, channel: ChannelState): boolean {
+  const windows = dryWindows(run, channel.slot);
+  const isOverdue = windows.length > 0 && windows.every(({ toMs }) => toMs < run.endMs);
+  return isOrderedStop(run, channel) && !isOverdue;
+}
+
 function unmatched(run: Run, course: Course): UnmatchedOrder | null {
   const phase = course.phases.at(-1);
-  if (!phase || phase.channels.every((channel) => isOrderedStop(run, channel))) return null;
+  if (!phase || phase.channels.every((channel) => isRightlyStopped(run, channel))) return null;
   const running = phase.channels.filter(({ reading }) => isDelivering(reading));
   const mismatches = running.flatMap(({ reading }) => reading.mismatches);
   const [only, ...others] = running;
@@ -37,10 +46,16 @@ function unmatched(run: Run, course: Course): UnmatchedOrder | null {
   return { prescription, deliveredDose, mismatches };
 }
 
-function wasStoppedByInstructor({ phases }: Course): boolean {
+/** By hand, or by ending the run with Next on the heels of an alarm. */
+function wasStoppedByInstructor(run: Run, { phases }: Course): boolean {
   const phase = phases.at(-1);
   const isHeldUp = ({ by, detached }: ChannelState): boolean => detached || by === 'instructor';
-  return phase?.standing === 'none' && phase.channels.some(isHeldUp);
+  const hasJustAlarmed = ({ reading, sinceMs }: ChannelState): boolean =>
+    run.ending === 'skipped' &&
+    reading.run === 'stopped' &&
+    run.endMs - sinceMs < LEAST_TIME_TO_ANSWER_MS;
+  if (phase?.standing !== 'none') return false;
+  return phase.channels.some((channel) => isHeldUp(channel) || hasJustAlarmed(channel));
 }
 
 /** The pump matches each continuous order that is in force at the end. */
@@ -54,12 +69,8 @@ export function judgeSetAsOrdered(run: Run): Judgement {
   if (missed.length === 0) return metIf(true, { code: 'asOrdered' });
   if (run.ending === 'stopped' || run.ending === 'open') return notReached({ code: 'endedEarly' });
 
-  const hadNoTime = ({ atMs, by }: Course): boolean =>
-    (run.ending === 'skipped' || by === 'instructor') &&
-    atMs > 0 &&
-    run.endMs - atMs < LEAST_TIME_TO_ANSWER_MS;
   const orders = missed
-    .filter((course) => !hadNoTime(course) && !wasStoppedByInstructor(course))
+    .filter((course) => !hadNoTime(run, course) && !wasStoppedByInstructor(run, course))
     .flatMap((course) => unmatched(run, course) ?? []);
   if (orders.length === 0) return notReached({ code: 'instructorStepped' });
   return metIf(false, { code: 'notAsOrdered', orders });

@@ -5,7 +5,7 @@ import { isGivenInFull, type Course, type Phase } from './courses';
 import { doseFindings, phasesAtOldRate } from './doseFindings';
 import { isDeclined, isOrderedStop } from './expectations';
 import type { Finding, FindingDetail, Severity } from './finding';
-import { HIGHEST_SHARE, roundShare } from './flow';
+import { believedSegment, HIGHEST_SHARE, roundShare } from './flow';
 import type { Run } from './run';
 import { totalMs } from './stretches';
 
@@ -63,6 +63,16 @@ function failsSetCheck({ prescription }: Course, checks: readonly CheckResult[])
   );
 }
 
+/** A primary that waits behind a bolus, a secondary or a hold that is going as ordered. */
+function awaitsItsTurn(run: Run, course: Course, checks: readonly CheckResult[]): boolean {
+  if (course.prescription.segment !== 'primary') return false;
+  return (course.phases.at(-1)?.channels ?? []).some((channel) => {
+    const { reading } = channel;
+    if (believedSegment(reading) !== 'primary') return true;
+    return reading.run === 'held' && isOrderedStop(run, channel) && !failsSetCheck(course, checks);
+  });
+}
+
 function courseFindings(run: Run, course: Course, checks: readonly CheckResult[]): Finding[] {
   const { prescription, phases } = course;
   const deviations = doseFindings(run, course, checks);
@@ -80,6 +90,7 @@ function courseFindings(run: Run, course: Course, checks: readonly CheckResult[]
     return isLearners && !failsSetCheck(course, checks) ? [praise(run, course, firstRight)] : [];
   }
   if (!course.inForceAtEnd || isDeclined(run, course)) return [];
+  if (awaitsItsTurn(run, course, checks)) return [];
   const severity = run.ending === 'completed' ? 'error' : 'note';
   return [about(course, severity, { code: 'notStarted', prescription })];
 }

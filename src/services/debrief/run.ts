@@ -4,6 +4,7 @@ import type { SessionEvent } from '@/services/session/eventLog';
 
 import { alarmResponses, type AlarmResponse } from './alarmResponses';
 import { coursesOf, type Course } from './courses';
+import { skipsOf, type Skip } from './skips';
 import { slipsOf, type Slip } from './slips';
 import { hasCode, standingEvents } from './standingEvents';
 import { stretchesOf, type Stretch } from './stretches';
@@ -26,6 +27,7 @@ export interface Run {
   stretches: Stretch[];
   courses: Course[];
   slips: Slip[];
+  skips: Skip[];
   alarms: AlarmResponse[];
 }
 
@@ -55,6 +57,7 @@ export function readRun(log: readonly SessionEvent[]): Run {
     stretches,
     courses: coursesOf(stretches),
     slips: slipsOf(events),
+    skips: skipsOf(events, scenario),
     alarms: alarmResponses(events),
   };
 }
