@@ -59,9 +59,10 @@ function rangeCells(source: RowSource, kind: 'soft' | 'hard'): LimitCell[] {
   const ends = RANGE.exec(textAt(source, field))?.slice(1) ?? [];
   const [low = null, high = null] = ends.map((end) => quantityIn(end, source, column));
   if (isFilled(source, field) && !(low && high)) throw cellFault('notARange', source.row, column);
+  const unit = high && agreedUnit(high.unit, columnUnit(source, column), column);
   return [
     { name: `${kind}Min`, column, quantity: low },
-    { name: `${kind}Max`, column, quantity: high },
+    { name: `${kind}Max`, column, quantity: high && { ...high, unit } },
   ];
 }
 

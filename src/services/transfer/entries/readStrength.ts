@@ -4,10 +4,12 @@ import { canConvert, convertAmount, DRUG_UNITS, type DrugUnit } from '@/services
 import { roundSignificant } from '@/utils/ratio';
 
 import type { Column, Field } from '../layout/fields';
+import { readHeader } from '../layout/headerWords';
 import {
   agreedUnit,
   checkRange,
   FIGURE_RANGE,
+  isFilled,
   quantityAt,
   quantityIn,
   textAt,
@@ -18,6 +20,7 @@ import {
   type RowSource,
 } from './readCells';
 import { cellFault, RowFault } from './rowFault';
+import { quantitiesInNote } from './strengthNote';
 
 /** What one cell says of the bag. `perMl` marks an amount in each mL. */
 interface Content {
@@ -36,7 +39,7 @@ export interface Bag {
 const TYPED_AT_BEDSIDE = /^([-–—_]\s*[-–—_]|custom|variable|wildcard|personalizada|libre)/i;
 /** `4 mg/250 mL` or `4 mg en 250 ml`, and then perhaps the diluent's name or a note in brackets. */
 const AMOUNT_IN_VOLUME =
-  /^(.{1,40}?)(?:\/| in | en )\s*(\d[\d.,\s]{0,12}(?:ml|cc|l))\b\.?(?:\s*\([^()]*\)|(?![^+]*\d\s*(?:ml|cc))\s+[a-z][^+]*)?$/i;
+  /^(.{1,40}?)(?:\/| in | en )\s*(\d[\d.,\s]{0,12}(?:ml|cc|l))\b\.?((?:\s*\(|\s+[a-z]|\s+[\d.,]+\s?%)[^+]*|\s*\([^()]*\))?$/i;
 const NAME_THEN_STRENGTH =
   /^(.*[a-zà-ÿ%)])[\s,(]+(\d[\d.,]*\s?[a-zµμ]+\s?(?:\/| in | en )\s?\d[\d.,]*\s?ml)\)?$/i;
 /** A stated concentration is often rounded: 0.067 for 1 mg in 15 mL. */
@@ -61,23 +64,33 @@ function toContent(quantity: Quantity, volumeMl: number | null, column: Column):
   return { amount, unit: name, perMl: unit.kind === 'concentration', volumeMl };
 }
 
-function contentIn(text: string, source: RowSource, column: Column): Content | null {
-  const [, amountText, volumeText] = (text.length < 200 && AMOUNT_IN_VOLUME.exec(text)) || [];
-  if (!amountText || !volumeText) return null;
+/** A strength written whole, and then each figure of its note, which must agree with it. */
+function contentsIn(text: string, source: RowSource, column: Column): Content[] {
+  const [, amountText, volumeText, note = ''] =
+    (text.length < 200 && AMOUNT_IN_VOLUME.exec(text)) || [];
+  if (!amountText || !volumeText) return [];
   const amount = quantityIn(amountText, source, column);
   const volume = quantityIn(volumeText, source, column);
   if (!amount || !volume) throw cellFault('notANumber', source.row, column);
-  return toContent(amount, millilitres(volume, column), column);
+  const whole = toContent(amount, millilitres(volume, column), column);
+  const noted = quantitiesInNote(note, source, column)
+    .map((quantity) => toContent(quantity, null, column))
+    .map((content) => (content.unit === 'mL' ? { ...whole, volumeMl: content.volumeMl } : content));
+  // The same amount in another measure, as in `2 g/50 mL (8 mmol)`, cannot be checked.
+  return [whole, ...noted.filter(({ unit }) => canConvert(unit, whole.unit))];
 }
 
-function contentAt(source: RowSource, field: Field, unitField: Field): Content | null {
+function contentsAt(source: RowSource, field: Field, unitField: Field): Content[] {
   const column = source.taken[field];
-  if (!column) return null;
-  const whole = contentIn(textAt(source, field), source, column);
-  const quantity = whole ? null : quantityAt(source, field);
+  if (!column || !isFilled(source, field)) return [];
+  const whole = contentsIn(textAt(source, field), source, column);
+  const { per } = readHeader(column.header);
+  if (per && per !== 'ml') throw new RowFault('notPerBag', { column: column.header });
+  const quantity = whole.length > 0 ? null : quantityAt(source, field);
   if (!quantity) return whole;
   const unit = agreedUnit(quantity.unit, unitAt(source, unitField), column);
-  return toContent({ value: quantity.value, unit }, null, column);
+  const content = toContent({ value: quantity.value, unit }, null, column);
+  return [{ ...content, perMl: content.perMl || per === 'ml' }];
 }
 
 /** Splits `Heparin 25,000 units/250 mL`, in a table that gives the strength nowhere else. */
@@ -88,21 +101,19 @@ export function nameAndStrength(name: string, { taken }: RowSource): [string, st
 }
 
 function contentsOf(source: RowSource): Content[] {
-  const amount = contentAt(source, 'amount', 'amountUnit');
+  const amount = contentsAt(source, 'amount', 'amountUnit');
   const [, inName] = nameAndStrength(textAt(source, 'name'), source);
-  const named = inName && source.taken.name ? contentIn(inName, source, source.taken.name) : null;
-  const stated = amount
-    ? optional(() => contentAt(source, 'concentration', 'concentrationUnit'))
-    : contentAt(source, 'concentration', 'concentrationUnit');
-  return [amount, stated, named].filter((content) => content !== null);
+  const named = inName && source.taken.name ? contentsIn(inName, source, source.taken.name) : [];
+  const readStated = (): Content[] => contentsAt(source, 'concentration', 'concentrationUnit');
+  return [...amount, ...(amount.length > 0 ? optional(readStated) : readStated()), ...named];
 }
 
 /** Beside an amount, the concentration is only a check, and may be a word such as "Standard". */
-function optional(read: () => Content | null): Content | null {
+function optional(read: () => Content[]): Content[] {
   try {
     return read();
   } catch (error) {
-    if (error instanceof RowFault) return null;
+    if (error instanceof RowFault) return [];
     throw error;
   }
 }

@@ -13,6 +13,7 @@ export type SkipCode =
   | 'customConcentration'
   | 'noAmount'
   | 'noVolume'
+  | 'notPerBag'
   | 'noUnit'
   | 'noDoseUnit'
   | 'noBolusUnit'

@@ -63,6 +63,11 @@ const PHRASES: [RegExp, string][] = [
 ];
 
 const BRACKETS = /[([]([^()[\]]*)[)\]]/g;
+/** `(per mL)` or `(por vial)`, but not `(per bag)` or `(per pharmacy)`. */
+const PER = /(?:^|\s)(?:per |por |\/ ?)(ml|kg|m2|l|lit(?:re|er|ro)|vial|amp[a-z]*|frasco)$/;
+/** Units and scales that the pump does not have. A figure under one is never read at face value. */
+const FOREIGN_UNIT =
+  /^(secs?|seconds?|seg|segundos?|lb|pounds|libras)\.?$|\b(thousands?|millions?|miles|millones)\b|^[x×] ?1[., ]?0/;
 const LONGEST_HEADER = 200;
 
 export interface HeaderWords {
@@ -73,6 +78,8 @@ export interface HeaderWords {
   weightyNote: boolean;
   /** As written, or empty. */
   unit: string;
+  /** What a note says that each figure is for, such as `ml` or `vial`. Or empty. */
+  per: string;
 }
 
 function conceptsIn(text: string): { concepts: Concept[]; understood: boolean } {
@@ -116,21 +123,24 @@ export const readHeader = remembered((written): HeaderWords => {
   const concepts = new Set(outside.concepts);
   const minIsMinutes = concepts.has('duration') || concepts.has('min') || concepts.has('max');
   let weightyNote = false;
+  let per = '';
 
-  for (const [, note = ''] of header.matchAll(BRACKETS)) {
+  for (const [, bracketed = ''] of header.matchAll(BRACKETS)) {
+    const note = bracketed.trim().replace(/^(in|en) /i, '');
     const inside = conceptsIn(note);
-    if (
-      readUnit(note) &&
-      (minIsMinutes || inside.concepts.join() !== 'min' || !inside.understood)
-    ) {
+    const isMinimum = !minIsMinutes && inside.concepts.join() === 'min' && inside.understood;
+    // `(s)` is seconds under a duration, and a plural in `Limit(s)`.
+    const isSeconds = concepts.has('duration') && note === 's' && header.includes(' (s)');
+    if ((readUnit(note) && !isMinimum) || isSeconds || FOREIGN_UNIT.test(foldText(note))) {
       unit = note;
     } else if (inside.understood && !inside.concepts.includes('unit')) {
       inside.concepts.forEach((concept) => concepts.add(concept));
     } else {
       weightyNote ||= isWeighty(note);
+      per ||= PER.exec(foldText(note))?.[1] ?? '';
     }
   }
-  return { concepts, understood: outside.understood, weightyNote, unit };
+  return { concepts, understood: outside.understood, weightyNote, unit, per };
 });
 
 export function isHeaderText(text: string): boolean {
