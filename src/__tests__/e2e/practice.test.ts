@@ -16,7 +16,9 @@ const SPAIN = { language: 'es', decimalMark: ',' };
 const ENGLISH = { language: 'en', decimalMark: '.' };
 
 async function typeCode(page, code) {
-  await tap(page, 'soft-practice', 'soft-setWork');
+  await tap(page, 'soft-practice');
+  await page.getByText(/Start here|Empiece aquí/).waitFor();
+  await tap(page, 'soft-setWork');
   await tapNumber(page, code);
   await tap(page, 'key-enter');
 }
@@ -99,6 +101,7 @@ test('the instructor’s code gives another device the orders on the instructor�
 
   const learner = await openPump({ size: 'portrait' });
   await typeCode(learner, code);
-  expect(await learner.getByTestId('practice-order').innerText()).toContain(order);
+  const card = await learner.getByTestId('practice-order').innerText();
+  expect(card.replaceAll('\n', ' ')).toContain(order);
   expect(await misfits(learner)).toEqual([]);
 });

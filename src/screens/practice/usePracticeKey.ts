@@ -40,7 +40,10 @@ export function usePracticeKey(): SoftKeyAction | null {
   if (!idle || !enabled || !loaded || canResume) return null;
   const onPress = (): Promise<void> =>
     loadDeferredScreens().then(
-      ({ practiceDeskOf }) => practiceDeskOf(runtime).open(),
+      ({ practiceDeskOf }) => {
+        // On a slow first load the pump may have been put to use meanwhile.
+        if (isIdle(runtime.session.store.getState().state)) return practiceDeskOf(runtime).open();
+      },
       () => showNotice(common('screenFailed'), { tone: 'danger' }),
     );
   return { id: 'practice', label: t('practice'), onPress };

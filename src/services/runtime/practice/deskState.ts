@@ -22,7 +22,7 @@ export interface DeskState {
   outcome: PracticeSheet | null;
   sheet: PracticeSheet | null;
   typedCode: string;
-  refusal: CodeFault | 'tooLong' | 'digitsOnly' | 'noDrug' | null;
+  refusal: CodeFault | 'tooLong' | 'digitsOnly' | 'stillLoading' | 'noDrug' | null;
 }
 
 export const CLEAR_DESK: DeskState = {

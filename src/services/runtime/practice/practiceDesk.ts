@@ -95,7 +95,7 @@ function createPracticeDesk(runtime: Runtime): PracticeDesk {
 
   function openSet(code: string): void {
     const { book, progress } = records.store.getState();
-    if (!book) return;
+    if (!book) return refuse('stillLoading');
     const fault = codeFault(book, code);
     if (fault) return refuse(fault);
     const opened = withSetOpen(progress, code, services.clock.wallMs());
