@@ -30,7 +30,10 @@ function PumpSoftKeys(): ReactElement {
     (key) => !order || !NOT_IN_PRACTICE.includes(key),
   );
   const fix = usePump((pump) => offeredFix(pump)?.key);
-  const practiceKey = usePracticeKey();
+  const offered = usePracticeKey();
+  const wouldHideConfirm =
+    keys.includes('confirm') && keys.length >= softKeys.columns * softKeys.rows;
+  const practiceKey = wouldHideConfirm ? null : offered;
   const letterKeys = useLetterKeys(softKeys.columns - keys.length - (fix || practiceKey ? 1 : 0));
 
   const actionOf = (key: SoftKey): SoftKeyAction => ({
