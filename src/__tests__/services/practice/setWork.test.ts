@@ -79,8 +79,20 @@ test('a library that differs in one limit or one entry says so', () => {
   }
 });
 
-// If these orders change under the same code, raise DRAWING_VERSION before updating the snapshot.
+// If these orders change under the same code, raise DRAWING_VERSION before updating them.
 test('a code keeps its orders from one release to the next', () => {
   const code = makeCode(builtInBook, SET_SKILLS, 1);
-  expect([code, ...ordersOf(builtInBook, code)]).toMatchSnapshot();
+  expect([code, ...ordersOf(builtInBook, code)]).toEqual([
+    '5110147973',
+    'niCARdipine: 2.5 mg/h | Adult, 58 kg · Bag: 20 mg/200 mL | Upstream occlusion. Trace the line up to the bag, undo the kink, then press RESTART.',
+    "Lactated Ringer's: 750 mL over 3 h | Adult, 73 kg · Bag: 1,000 mL | 250 mL/h · VTBI 750 mL",
+    'Heparin, bolus: 45 units/kg over 10 min | Adult, 92 kg · Bag: 25,000 units/250 mL | 45 units/kg · 248.4 mL/h',
+    'Alprostadil: 0.01 mcg/kg/min | Newborn, 2.5 kg · 20 mL syringe: 100 mcg/20 mL | 10 ng/kg/min · 0.3 mL/h',
+    'niCARdipine: 5 mg/h | Adult, 88 kg · Bag: 20 mg/200 mL | 5 mg/h · 50 mL/h',
+    'Vancomycin, secondary: 1 g over 5 min | Adult, 65 kg · Bag: 1 g/200 mL | Question this order',
+    'Oxytocin: 12.5 units/h | Adult, 73 kg · Bag: 30 units/500 mL | The error: the pump had another dose than the order.',
+    'Amiodarone: increase by 0.5 mg/min | Adult, 107 kg · Bag: 360 mg/200 mL · Was at 0.5 mg/min | 1 mg/min · 33.33 mL/h',
+    'Norepinephrine: 0.02 mcg/kg/min | Adult, 92 kg · 50 mL syringe: 3.2 mg/50 mL | 0.02 mcg/kg/min · 1.73 mL/h',
+    'Dextrose 5%-saline 0.45%-KCl: 750 mL over 12 h | Adult, 55 kg · Bag: 20 mEq/1,000 mL | 62.5 mL/h · VTBI 750 mL',
+  ]);
 });
