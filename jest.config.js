@@ -1,12 +1,10 @@
 const TESTS = '<rootDir>/src/__tests__';
 
-/** Packages that publish only ES modules, which Jest must compile before it can load them. */
-const ES_MODULES = ['d3-', 'internmap'];
-const NATIVE_SOURCES = ['@?react-native', '@?expo', 'standard-navigation', '@shopify', 'lucide'];
-/** These have CommonJS builds too, but give React Native their ES modules. */
-const NATIVE_ES_MODULES = ['immer', 'i18n-js', 'make-plural', 'bignumber'];
-
-const compileOnly = (packages) => [`/node_modules/(?!${packages.join('|')})`];
+/** Packages that give React Native their sources or ES modules, which Jest must compile first. */
+const UNCOMPILED = [
+  ...['@?react-native', '@?expo', 'standard-navigation', 'lucide'],
+  ...['immer', 'i18n-js', 'make-plural', 'bignumber'],
+];
 
 const common = {
   roots: ['<rootDir>/src'],
@@ -17,7 +15,6 @@ const common = {
 const inNode = {
   ...common,
   transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: compileOnly(ES_MODULES),
 };
 
 const onPlatform = (platform) => ({
@@ -35,7 +32,7 @@ const onPlatform = (platform) => ({
       },
     ],
   },
-  transformIgnorePatterns: compileOnly([...ES_MODULES, ...NATIVE_SOURCES, ...NATIVE_ES_MODULES]),
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 
 module.exports = {
