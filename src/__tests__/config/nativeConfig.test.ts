@@ -23,6 +23,16 @@ test('iOS is asked for no permission, entitlement or background mode', () => {
   expect(ios.entitlements).toEqual({});
 });
 
+test("the system's own parts suit a light app, even on a device in dark mode", () => {
+  const valueOf = (items, name) => items.find(({ $ }) => $.name === name)?._;
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  expect(valueOf(theme.item, 'android:windowLightStatusBar')).toBe('true');
+  expect(valueOf(android.strings.resources.string, 'expo_system_ui_user_interface_style')).toBe(
+    'light',
+  );
+  expect(ios.infoPlist.UIUserInterfaceStyle).toBe('Light');
+});
+
 test('the app and its package have one version', () => {
   expect(config.version).toBe(version);
 });
