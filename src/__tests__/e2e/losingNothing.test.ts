@@ -1,8 +1,9 @@
 import { openNodeDatabase, prepareDatabase } from '@dev/database/nodeDatabase';
 
+import { builtInDrugs } from '@/services/clinical/builtInLibrary';
 import { DATABASE_VERSION } from '@/services/storage/migrations';
 
-import { appUrl, openPump } from './support/app';
+import { appUrl, openPump, openTab } from './support/app';
 import { openWithDatabase, putDatabase, takeDatabase } from './support/database';
 import { axeViolations } from './support/look';
 import { openPanel, runScenario } from './support/panel';
@@ -73,6 +74,20 @@ test('a second tab says so and takes over when the first closes, and a reload do
   await first.close();
   await tap(second, 'resume-session');
   expect(await second.getByTestId('module-A-rate').innerText()).toContain('900');
+});
+
+test('the app saves after a first launch that died while SQLite was making its files', async () => {
+  const page = await openTab();
+  await page.goto(new URL('manifest.json', await appUrl()).href);
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first', { create: true });
+  });
+  await page.goto(await appUrl());
+  await tap(page, 'disclaimer-accept');
+  const { repository } = await openNodeDatabase(await takeDatabase(page));
+  expect(await repository.countDrugs({})).toBe(builtInDrugs().length);
 });
 
 async function newerDatabase() {

@@ -1,5 +1,7 @@
 import type { Persistence, StorageAccess, StorageConditionsPort } from '@/services/ports';
 
+import { completeFilePool } from './filePool';
+
 const LOCK_NAME = 'infudojo.database';
 /** After a reload, the page that was there before may hold the lock a moment longer. */
 const HANDOVER_MS = 1000;
@@ -39,6 +41,7 @@ export function createBrowserStorageConditions(): StorageConditionsPort {
     async claim() {
       const obstacle = await findObstacle();
       if (obstacle) return obstacle;
+      await completeFilePool();
       await request({ ifAvailable: true });
       await Promise.race([claimWhenFree(), new Promise((late) => setTimeout(late, HANDOVER_MS))]);
       return held ? 'granted' : 'openElsewhere';
