@@ -1,6 +1,6 @@
 import type { SecretsPort } from '@/services/ports';
 import type { Repository } from '@/services/records/repository';
-import { hashNewPin } from '@/services/runtime/pinHash';
+import { hashNewPin } from '@/services/runtime/data/pinHash';
 
 export const DEMO_PIN = '2468';
 

@@ -1,7 +1,7 @@
 import Database from 'better-sqlite3';
 
 import type { Changes, Repository } from '@/services/records/repository';
-import { seedChanges } from '@/services/runtime/startUp';
+import { seedChanges } from '@/services/runtime/saving/startUp';
 import type { SqlDriver, SqlValue } from '@/services/storage/sqlDriver';
 import { openSqliteRepository } from '@/services/storage/sqliteRepository';
 

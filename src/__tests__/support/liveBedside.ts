@@ -1,5 +1,5 @@
-import { createHistory } from '@/services/runtime/history';
-import { createHistoryEdits } from '@/services/runtime/historyEdits';
+import { createHistory } from '@/services/runtime/data/history';
+import { createHistoryEdits } from '@/services/runtime/data/historyEdits';
 
 import { launch } from './app';
 import { Bedside } from './bedside';

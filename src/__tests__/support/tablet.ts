@@ -1,11 +1,11 @@
-import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 import { DEFAULT_LOCALE } from '@/services/i18n/locale';
 import { preferencesSchema } from '@/services/records/settingsSchema';
-import { createHistory } from '@/services/runtime/history';
+import { createHistory } from '@/services/runtime/data/history';
 import { readLibrary, readScenarios } from '@/services/runtime/transfer/deviceContents';
 import { prepareExport } from '@/services/runtime/transfer/exportFiles';
 import { importDeskOf } from '@/services/runtime/transfer/importDesk';
 import { previewFile } from '@/services/runtime/transfer/previewFile';
+import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 
 import { openNodeDatabase } from '@dev/database/nodeDatabase';
 

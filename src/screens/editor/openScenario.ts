@@ -1,7 +1,7 @@
 import type { Drug } from '@/services/clinical/drugSchema';
-import { defaultCareAreaOf } from '@/services/runtime/careAreaFollower';
+import type { SavedScenarios } from '@/services/runtime/data/savedScenarios';
+import { defaultCareAreaOf } from '@/services/runtime/live/careAreaFollower';
 import type { Runtime } from '@/services/runtime/runtime';
-import type { SavedScenarios } from '@/services/runtime/savedScenarios';
 import {
   newScenario,
   scenarioDraftSchema,

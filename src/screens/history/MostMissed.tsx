@@ -13,7 +13,7 @@ import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
 import { historyMessages } from '@/services/i18n/messages/history';
 import type { Session } from '@/services/records/sessionSchema';
 import { mostMissed, type MissedCheck } from '@/services/reports/results';
-import { sessionResults } from '@/services/runtime/sessionResults';
+import { sessionResults } from '@/services/runtime/data/sessionResults';
 import { useHistory } from '@/services/runtime/useHistory';
 import { useStored } from '@/services/runtime/useStored';
 import { NO_TEXT } from '@/utils/bilingual';

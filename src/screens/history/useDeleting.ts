@@ -4,7 +4,7 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { historyMessages } from '@/services/i18n/messages/history';
 import { useLive } from '@/services/runtime/hooks';
-import type { SaveResult } from '@/services/runtime/storage';
+import type { SaveResult } from '@/services/runtime/saving/storage';
 import { useHistory } from '@/services/runtime/useHistory';
 
 interface Deleting {

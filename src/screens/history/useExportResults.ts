@@ -4,7 +4,7 @@ import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
 import { historyMessages } from '@/services/i18n/messages/history';
 import { CSV_MIME_TYPE } from '@/services/reports/csv';
 import { resultsCsv } from '@/services/reports/results';
-import { sessionResults } from '@/services/runtime/sessionResults';
+import { sessionResults } from '@/services/runtime/data/sessionResults';
 import { useHistory } from '@/services/runtime/useHistory';
 
 import type { DateRange } from './dateRange';

@@ -9,10 +9,10 @@ import { RATE_RANGE_ML_H } from '@/services/clinical/ranges';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
-import { twinDrugIn } from '@/services/library/twins';
 import { sampleWeightKg } from '@/services/library/limitFigures';
+import { twinDrugIn } from '@/services/library/twins';
+import type { Library } from '@/services/runtime/data/library';
 import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
-import type { Library } from '@/services/runtime/library';
 
 import { BolusSection } from './BolusSection';
 import { DoseSection } from './DoseSection';

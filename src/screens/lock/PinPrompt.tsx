@@ -9,8 +9,8 @@ import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { lockMessages } from '@/services/i18n/messages/lock';
 import { nextTryAt, pinClearsAt, pinRecordOf } from '@/services/lock/pinRules';
+import type { PinVerdict } from '@/services/runtime/data/lockStore';
 import { useSettings } from '@/services/runtime/hooks';
-import type { PinVerdict } from '@/services/runtime/lockStore';
 import { useLock } from '@/services/runtime/useLock';
 
 import { PIN_SHEET_WIDTH, PinPad } from './PinPad';

@@ -7,10 +7,10 @@ import type { PumpState } from '@/services/pump/pumpState';
 import type { Settings } from '@/services/records/settingsSchema';
 import type { SessionState } from '@/services/session/sessionState';
 
-import type { Live, LiveSession } from './liveSession';
+import type { Live, LiveSession } from './live/liveSession';
 import type { PracticeView } from './practiceView';
 import type { Runtime } from './runtime';
-import type { StorageStatus } from './storage';
+import type { StorageStatus } from './saving/storage';
 
 // A component renders again only when its selector's result changes. A selector that builds an
 // object or an array goes through zustand's `useShallow`.

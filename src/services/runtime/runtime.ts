@@ -6,17 +6,17 @@ import type { Services } from '@/services/ports';
 import type { Checkpoint } from '@/services/records/checkpoint';
 import { parseRecord } from '@/services/records/parseRecords';
 
-import { defaultCareAreaOf, followCareAreas } from './careAreaFollower';
-import { createDocuments, type Documents } from './documents';
-import { createLibrary, type Library } from './library';
-import { createLiveSession, type LiveSession } from './liveSession';
-import { createLock, type Lock } from './lockStore';
+import { createDocuments, type Documents } from './data/documents';
+import { createLibrary, type Library } from './data/library';
+import { createLock, type Lock } from './data/lockStore';
+import { createSettings, type SettingsStore } from './data/settings';
+import { defaultCareAreaOf, followCareAreas } from './live/careAreaFollower';
+import { createLiveSession, type LiveSession } from './live/liveSession';
+import { createPumpDrugs, type PumpDrugs } from './live/pumpDrugs';
+import { createRecorder, type Recorder } from './live/recorder';
 import { createPracticeView, type PracticeView } from './practiceView';
-import { createPumpDrugs, type PumpDrugs } from './pumpDrugs';
-import { createRecorder, type Recorder } from './recorder';
-import { createSettings, type SettingsStore } from './settings';
-import { startUp, type Loaded } from './startUp';
-import { createStorage, type Storage } from './storage';
+import { startUp, type Loaded } from './saving/startUp';
+import { createStorage, type Storage } from './saving/storage';
 
 /** Everything that lives as long as the app. Its parts and their functions keep their identity. */
 export interface Runtime {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { createHistory, type History } from './history';
-import { createHistoryEdits, type HistoryEdits } from './historyEdits';
+import { createHistory, type History } from './data/history';
+import { createHistoryEdits, type HistoryEdits } from './data/historyEdits';
 import { useRuntime } from './hooks';
 
 /** Built here and not with the runtime, so that the pump loads none of the event schemas. */

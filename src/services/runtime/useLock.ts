@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
+import type { Lock } from './data/lockStore';
 import { useRuntime } from './hooks';
-import type { Lock } from './lockStore';
 
 export function useLock<Part>(select: (lock: Lock) => Part): Part {
   return useStore(useRuntime().lock, select);

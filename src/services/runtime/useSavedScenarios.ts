@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { createSavedScenarios, type SavedScenarios } from './data/savedScenarios';
 import { useRuntime } from './hooks';
-import { createSavedScenarios, type SavedScenarios } from './savedScenarios';
 
 /** Built here and not with the runtime, so that the pump does not load the scenario schema. */
 export function useSavedScenarios(): SavedScenarios {

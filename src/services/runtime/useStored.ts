@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import type { Listing } from '@/services/records/parseRecords';
 
 import { useRuntime } from './hooks';
-import type { Topic } from './storage';
+import type { Topic } from './saving/storage';
 
 const FIRST_PAGE = 30;
 const NO_LISTING: Listing<never> = { items: [], unreadable: [], hasMore: false };

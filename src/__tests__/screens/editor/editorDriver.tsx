@@ -7,8 +7,8 @@ import { OptionSheet } from '@/components/form/OptionSheet';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
 import { InstructorLayout } from '@/screens/lock/InstructorLayout';
 import { RootLayout } from '@/screens/root/RootLayout';
+import { createSavedScenarios } from '@/services/runtime/data/savedScenarios';
 import { RuntimeProvider } from '@/services/runtime/RuntimeProvider';
-import { createSavedScenarios } from '@/services/runtime/savedScenarios';
 
 const ROUTES = {
   _layout: RootLayout,

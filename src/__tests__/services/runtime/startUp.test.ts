@@ -4,7 +4,7 @@ import { createMemoryRepository } from '@dev/standIns/repository';
 import { libraryDrug, minutes, seconds } from '@/__tests__/support/bedside';
 import { liveBedside, settled } from '@/__tests__/support/liveBedside';
 import { checkpointSchema } from '@/services/records/checkpointSchema';
-import { createHistory } from '@/services/runtime/history';
+import { createHistory } from '@/services/runtime/data/history';
 import { createRuntime } from '@/services/runtime/runtime';
 
 const OPEN_DOOR = { type: 'toggleDoor', slot: 'A' };

@@ -8,7 +8,7 @@ import { libraryDrug } from '@/__tests__/support/bedside';
 import { liveBedside } from '@/__tests__/support/liveBedside';
 import { builtInScenario } from '@/__tests__/support/plays';
 import { repeatedEvents, storedSession } from '@/__tests__/support/records';
-import { createSavedScenarios } from '@/services/runtime/savedScenarios';
+import { createSavedScenarios } from '@/services/runtime/data/savedScenarios';
 import { limitFullWrites, MOST_FULL_WRITES } from '@/services/storage/limitFullWrites';
 import { DATABASE_VERSION } from '@/services/storage/migrations';
 import { drugsQuery, eventsQuery, scenariosQuery, sessionsQuery } from '@/services/storage/queries';

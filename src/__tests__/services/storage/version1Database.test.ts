@@ -5,7 +5,7 @@ import { gunzipSync } from 'node:zlib';
 import { openNodeDatabase } from '@dev/database/nodeDatabase';
 
 import { liveBedside } from '@/__tests__/support/liveBedside';
-import { createSavedScenarios } from '@/services/runtime/savedScenarios';
+import { createSavedScenarios } from '@/services/runtime/data/savedScenarios';
 
 // Every release must open this file whole. Write a migration; never make the file again.
 const FIXTURE = path.join(__dirname, '../../fixtures/version1/infudojo.db.gz');

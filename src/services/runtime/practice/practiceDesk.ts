@@ -16,7 +16,7 @@ import { codeFault, exercisesOf } from '@/services/practice/setWork';
 import type { SkillChoice } from '@/services/practice/skills';
 import { stageOf } from '@/services/practice/stage';
 
-import type { Live } from '../liveSession';
+import type { Live } from '../live/liveSession';
 import type { PracticeView } from '../practiceView';
 import type { Runtime } from '../runtime';
 import {

@@ -8,7 +8,7 @@ import {
   type Progress,
 } from '@/services/practice/progress';
 
-import type { Library } from '../library';
+import type { Library } from '../data/library';
 import type { Runtime } from '../runtime';
 
 export interface PracticeRecordsState {

@@ -2,9 +2,9 @@ import { joinPages, type Listing } from '@/services/records/parseRecords';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { StoredLibrary } from '@/services/transfer/merge/libraryContents';
 
-import { defaultCareAreaOf } from '../careAreaFollower';
+import { createSavedScenarios } from '../data/savedScenarios';
+import { defaultCareAreaOf } from '../live/careAreaFollower';
 import type { Runtime } from '../runtime';
-import { createSavedScenarios } from '../savedScenarios';
 
 /** `unreadable` counts the records that are left out, with the drugs of an unreadable care area. */
 export async function readLibrary(

@@ -13,7 +13,7 @@ import { libraryCsv, templateCsv } from '@/services/transfer/libraryCsv';
 import type { StoredLibrary } from '@/services/transfer/merge/libraryContents';
 import type { Pace } from '@/services/transfer/pace';
 
-import { createHistory } from '../history';
+import { createHistory } from '../data/history';
 import type { Runtime } from '../runtime';
 import { readLibrary, readScenarios } from './deviceContents';
 import { createPace, type OnProgress } from './pacer';

@@ -12,7 +12,7 @@ import {
 } from '@/services/transfer/merge/libraryChanges';
 
 import type { Runtime } from '../runtime';
-import type { SaveResult } from '../storage';
+import type { SaveResult } from '../saving/storage';
 import { createPace, type OnProgress } from './pacer';
 import type { FilePreview } from './previewFile';
 

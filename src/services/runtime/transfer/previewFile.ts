@@ -18,7 +18,7 @@ import {
   type LibraryPreview,
 } from '@/services/transfer/previewLibrary';
 
-import { createHistory } from '../history';
+import { createHistory } from '../data/history';
 import type { Runtime } from '../runtime';
 import { readLibrary, readScenarios } from './deviceContents';
 

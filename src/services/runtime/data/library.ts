@@ -17,7 +17,7 @@ import {
 } from '@/services/records/parseRecords';
 import type { DrugFilter, DrugQuery } from '@/services/records/repository';
 
-import type { SaveResult, Storage } from './storage';
+import type { SaveResult, Storage } from '../saving/storage';
 
 /** Small enough that parsing one page never holds up a key press. */
 const DRUG_PAGE = 250;

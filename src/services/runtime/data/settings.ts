@@ -4,7 +4,7 @@ import { DEFAULT_CARE_AREA_ID } from '@/services/clinical/builtInLibrary';
 import type { DeviceLocale } from '@/services/ports';
 import type { Settings } from '@/services/records/settingsSchema';
 
-import type { SaveResult, Storage } from './storage';
+import type { SaveResult, Storage } from '../saving/storage';
 
 /** A lesson needs these, and so does the lock, so they hold until the app closes even if unsaved. */
 const HELD_UNSAVED: ReadonlySet<string> = new Set<keyof Settings>([

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { parseRecord, type Found } from '@/services/records/parseRecords';
 
-import type { SaveResult, Storage } from './storage';
+import type { SaveResult, Storage } from '../saving/storage';
 
 /** Small JSON values by key, such as the editor's draft. Each has its owner's schema. */
 export interface Documents {

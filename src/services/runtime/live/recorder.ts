@@ -6,7 +6,7 @@ import { isAmong } from '@/services/records/selection';
 import { applyCommand, type Command } from '@/services/session/session';
 import type { Outcome } from '@/services/session/sessionState';
 
-import type { Storage } from './storage';
+import type { Storage } from '../saving/storage';
 
 /** Turns what happens in a session into its stored record, and keeps the one checkpoint. */
 export interface Recorder {

@@ -7,7 +7,7 @@ import type { DraftStep } from '@/services/pump/draft';
 import type { Settings } from '@/services/records/settingsSchema';
 import type { SessionState } from '@/services/session/sessionState';
 
-import type { Library } from './library';
+import type { Library } from '../data/library';
 import type { LiveSession } from './liveSession';
 
 const BEFORE_LIMITS: DraftStep[] = ['load', 'syringeSize', 'drug'];

@@ -5,8 +5,8 @@ import { selectEvents, selectSessions } from '@/services/records/selection';
 import { sessionHeaderSchema, type Session } from '@/services/records/sessionSchema';
 import type { EventLogEntry } from '@/services/session/eventLog';
 
-import type { Storage } from './storage';
-import type { Unwritten } from './writer';
+import type { Storage } from '../saving/storage';
+import type { Unwritten } from '../saving/writer';
 
 const EVENT_PAGE = 500;
 

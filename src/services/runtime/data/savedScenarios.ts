@@ -10,7 +10,7 @@ import type { ScenarioSummary } from '@/services/records/scenarioSummary';
 import { scenarioSchema } from '@/services/scenario/scenarioSchema';
 import { scenarioShape, type Scenario } from '@/services/scenario/scenarioShape';
 
-import type { SaveResult, Storage } from './storage';
+import type { SaveResult, Storage } from '../saving/storage';
 
 const SCENARIO_PAGE = 25;
 

@@ -2,9 +2,9 @@ import { sessionHeaderSchema } from '@/services/records/sessionSchema';
 import { TYPE_OF_CODE, type EventLogEntry } from '@/services/session/eventLog';
 import type { Command } from '@/services/session/session';
 
+import type { Runtime } from '../runtime';
+import type { SaveResult } from '../saving/storage';
 import type { History } from './history';
-import type { Runtime } from './runtime';
-import type { SaveResult } from './storage';
 
 export type Observation = Omit<Extract<Command, { type: 'observe' }>, 'type'>;
 

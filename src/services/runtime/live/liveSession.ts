@@ -21,9 +21,9 @@ import {
   type SessionState,
 } from '@/services/session/sessionState';
 
+import type { Storage } from '../saving/storage';
 import type { Recorder } from './recorder';
 import { createSounds } from './sounds';
-import type { Storage } from './storage';
 import { createTicker } from './ticker';
 
 export interface Live {

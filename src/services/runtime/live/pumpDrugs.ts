@@ -4,9 +4,9 @@ import type { Drug } from '@/services/clinical/drugSchema';
 import { byName, namedDrugs, type NamedDrug } from '@/services/records/selection';
 import type { Settings } from '@/services/records/settingsSchema';
 
-import type { Library } from './library';
+import type { Library } from '../data/library';
+import type { Storage } from '../saving/storage';
 import type { Live } from './liveSession';
-import type { Storage } from './storage';
 
 /** `drugs` is null while the care area's entries are being read. */
 export type PumpDrugs = StoreApi<{ drugs: Drug[] | null }>;
