@@ -12,7 +12,7 @@ import {
   type ScriptedStorageConditions,
 } from './storageConditions';
 
-export interface StandInDevice extends DeviceServices {
+interface StandInDevice extends DeviceServices {
   audio: RecordingAudio;
   haptics: RecordingHaptics;
   files: MemoryFiles;

@@ -25,7 +25,7 @@ import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { EventLogEntry } from '@/services/session/eventLog';
 import { createQueue } from '@/utils/queue';
 
-export interface MemoryRepository extends Repository {
+interface MemoryRepository extends Repository {
   /** The next writes fail: one, so many, `Infinity` for all, or 0 to work again. */
   failWrites(count?: number): void;
 }

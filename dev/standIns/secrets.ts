@@ -9,7 +9,6 @@ const digest = (text: string): string => bytesToHex(sha256(utf8ToBytes(text)));
 export function createMemorySecrets(initialSalt: string | null = null): SecretsPort {
   let salt = initialSalt;
   let draws = 0;
-  const drawHex = (length: number): string => digest(String(draws++)).slice(0, length);
 
   return {
     readSalt: async () => salt,
@@ -17,7 +16,6 @@ export function createMemorySecrets(initialSalt: string | null = null): SecretsP
       salt = next;
     },
     sha256: async (text) => digest(text),
-    randomId: () => drawHex(32),
-    randomSeed: () => Number.parseInt(drawHex(8), 16),
+    randomId: () => digest(String(draws++)).slice(0, 32),
   };
 }

@@ -65,8 +65,6 @@ export interface SecretsPort {
   sha256(text: string): Promise<string>;
   /** 128 random bits in hex, fit for an id or a salt. */
   randomId(): string;
-  /** A random unsigned 32-bit integer. */
-  randomSeed(): number;
 }
 
 export interface ClockPort {

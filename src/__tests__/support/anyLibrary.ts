@@ -31,11 +31,11 @@ const text = fc.oneof(
 const anyText = fc.record({ en: text, es: text }, { noNullPrototype: true });
 const anyName = anyText.filter(({ en, es }) => en !== '' || es !== '');
 
-export const anyFigure = fc
+const anyFigure = fc
   .tuple(fc.integer({ min: 1, max: 99_999 }), fc.integer({ min: 0, max: 4 }))
   .map(([digits, decimals]) => Number(`${digits}e-${decimals}`));
 
-export const anyLimits = fc
+const anyLimits = fc
   .array(fc.tuple(anyFigure, fc.boolean()), { minLength: 4, maxLength: 4 })
   .map((four) => {
     const sorted = four.map(([value]) => value).sort((a, b) => a - b);

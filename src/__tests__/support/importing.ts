@@ -25,7 +25,7 @@ export const shippedLibrary = () => ({
   defaultCareAreaId: 'ICU',
 });
 
-export const emptyLibrary = () => ({ ...shippedLibrary(), drugs: [] });
+const emptyLibrary = () => ({ ...shippedLibrary(), drugs: [] });
 
 export const fixture = (name) => readFileSync(path.join(__dirname, '../fixtures', name));
 export const sample = (name) => fixture(`libraryFiles/${name}.csv`).toString();

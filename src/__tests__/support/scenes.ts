@@ -35,7 +35,7 @@ export function fourChannels() {
     .wait(minutes(90));
 }
 
-export function withSecondary(bedside) {
+function withSecondary(bedside) {
   bedside.select('A').soft('secondary').choose(icu('vancomycin'));
   return bedside.enter().enter(120).confirmAndStart().accepted();
 }

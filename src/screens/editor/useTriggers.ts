@@ -11,7 +11,7 @@ import { triggerKey } from '@/services/scenario/triggerKeys';
 
 import { useSlots } from './editorContext';
 
-export interface TriggerOption extends Option<string> {
+interface TriggerOption extends Option<string> {
   trigger: AwaitedTrigger;
 }
 

@@ -14,7 +14,7 @@ import { daysBetween, dayStart, type DateRange } from './dateRange';
 const DAYS_BACK = { today: 0, week: 6, month: 29 };
 const CHOICES = ['all', 'today', 'week', 'month', 'chosen'] as const;
 
-export interface Dates {
+interface Dates {
   choice: (typeof CHOICES)[number];
   range: DateRange;
 }

@@ -3,7 +3,7 @@ import { LIMIT_NAMES, limitCrossed, type Limits } from '@/services/clinical/limi
 export const ZONE_KINDS = ['accepted', 'asks', 'refused'] as const;
 export type ZoneKind = (typeof ZONE_KINDS)[number];
 
-export interface LimitZones {
+interface LimitZones {
   /** From left to right. Shares are of the band's width, and add up to 1. */
   zones: { kind: ZoneKind; share: number }[];
   /** Where a limit lies, from 0 to 1. */

@@ -9,7 +9,7 @@ export type Reading =
   { kind: 'wristband' | 'orders' } | { kind: 'container'; slot: Slot; hook: Hook };
 
 /** What the screen holds apart from the pump. It outlives a turn of the device. */
-export interface ScreenState {
+interface ScreenState {
   /** Why the unit refused the last key. */
   refusal: Refusal | null;
   reading: Reading | null;

@@ -1,7 +1,7 @@
 import { divide, multiply, roundHalfUp } from '@/utils/ratio';
 
 export const WEIGHT_UNITS = ['kg', 'g', 'lb'] as const;
-export type WeightUnit = (typeof WEIGHT_UNITS)[number];
+type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 /** The factor that nursing courses teach. */
 export const POUNDS_PER_KG = 2.2;
@@ -9,7 +9,7 @@ const KG_PER_LEGAL_POUND = 0.45359237;
 const PER_KG: Record<WeightUnit, number> = { kg: 1, g: 1000, lb: POUNDS_PER_KG };
 
 /** A patient's true weight, and the unit that the wristband gives it in. */
-export interface TrueWeight {
+interface TrueWeight {
   weightKg: number;
   weightUnit: WeightUnit;
 }

@@ -10,7 +10,7 @@ import { judgeSet } from './setCheck';
 import { hasCode } from './standingEvents';
 
 /** The instructor's latest rating of each observed check. */
-export type Ratings = ReadonlyMap<string, boolean | null>;
+type Ratings = ReadonlyMap<string, boolean | null>;
 
 /** A tick stands whenever it was made: Previous does not take it back. */
 export function ratingsOf(log: readonly SessionEvent[]): Ratings {

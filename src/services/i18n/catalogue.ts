@@ -9,7 +9,7 @@ export type Messages = Record<string, string | Plural>;
 
 type SameKeys<M extends Messages> = { [Key in keyof M]: M[Key] extends string ? string : Plural };
 
-export interface Catalogue<M extends Messages = Messages> {
+interface Catalogue<M extends Messages = Messages> {
   en: M;
   es: SameKeys<M>;
 }

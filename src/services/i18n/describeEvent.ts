@@ -17,7 +17,7 @@ import { eventMessages } from './messages/events';
 import { translator } from './translator';
 
 /** What happened, and then its figures or text, if it has any. */
-export type EventWords = readonly [headline: string, particulars?: string];
+type EventWords = readonly [headline: string, particulars?: string];
 
 function listed(...parts: (string | false | null)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -28,7 +28,7 @@ export interface Sample {
   weightKg: number | null;
 }
 
-export interface Concentration {
+interface Concentration {
   perMl: number;
   unit: AmountUnit;
   exact: boolean;

@@ -1,5 +1,5 @@
 export const PIN_LENGTH = 4;
-export const FORGOTTEN_PIN_WAIT_MS = 3_600_000;
+const FORGOTTEN_PIN_WAIT_MS = 3_600_000;
 
 const TRIES_WITHOUT_WAIT = 5;
 const WAIT_STEP_MS = 30_000;

@@ -32,7 +32,7 @@ export const briefSchema = z.object({
 export type Brief = z.infer<typeof briefSchema>;
 
 /** What the pump shows when the order is programmed as written. */
-export interface Answer {
+interface Answer {
   /** In the entry's unit. Null where the entry has no dose. */
   dose: { value: number; unit: string } | null;
   rateMlH: number;

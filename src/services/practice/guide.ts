@@ -13,7 +13,7 @@ export type GuideTarget =
   | { kind: 'drug' };
 
 /** The next thing to press in a first infusion, and why. */
-export interface GuideStep {
+interface GuideStep {
   say:
     | 'select'
     | 'openDoor'

@@ -34,7 +34,7 @@ export const progressSchema = z.object({
 });
 
 export type Progress = z.infer<typeof progressSchema>;
-export type Score = z.infer<typeof scoreSchema>;
+type Score = z.infer<typeof scoreSchema>;
 export type SetRecord = z.infer<typeof setSchema>;
 
 export function noProgress(seed: string): Progress {

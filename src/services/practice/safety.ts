@@ -60,7 +60,7 @@ export function isRoutine(brief: Brief, area: CareArea): boolean {
   );
 }
 
-export interface Objection {
+interface Objection {
   kind: 'hard' | 'soft';
   breach: LimitBreach;
 }

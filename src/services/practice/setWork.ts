@@ -32,7 +32,10 @@ function checkDigit(body: string): number {
 
 /** Each variant is another set of the same skills. */
 export function makeCode(book: OrderBook, skills: readonly SetSkill[], variant: number): string {
-  const mask = SET_SKILLS.reduce((sum, each, bit) => sum + (skills.includes(each) ? 2 ** bit : 0), 0);
+  const mask = SET_SKILLS.reduce(
+    (sum, each, bit) => sum + (skills.includes(each) ? 2 ** bit : 0),
+    0,
+  );
   const choice = digits(mask, 3) + digits(variant % VARIANTS, 2);
   const body = choice + libraryDigits(book, choice);
   const check = checkDigit(body);
@@ -44,7 +47,7 @@ export function variantOf(code: string): number {
   return Number(code.slice(3, 5));
 }
 
-export function skillsOf(code: string): SetSkill[] {
+function skillsOf(code: string): SetSkill[] {
   const mask = Number(code.slice(0, 3));
   return SET_SKILLS.filter((_, bit) => (mask >> bit) & 1);
 }

@@ -20,7 +20,7 @@ export interface Stock {
 }
 
 /** The library in an order, and with a fingerprint, that follow from its content alone. */
-export interface Shelf {
+interface Shelf {
   stock: Stock[];
   fingerprint: number;
 }

@@ -7,7 +7,7 @@ import type { Brief } from './brief';
 import { PRACTICE_SLOT } from './exercise';
 
 /** `notFlowing`: the learner has finished at the keys, but has left a clamp shut. */
-export type Stage = 'working' | 'notFlowing' | 'answered';
+type Stage = 'working' | 'notFlowing' | 'answered';
 
 const STARTS: EventCode[] = ['started', 'secondaryStarted', 'bolusStarted'];
 

@@ -31,7 +31,7 @@ export interface WorkedLine {
 }
 
 /** Whole if it ends within six figures, and else rounded to four. */
-export function written(value: Exact): number {
+function written(value: Exact): number {
   const long = roundSignificant(value, 6);
   return compare(value, long) === 0 ? long : roundSignificant(value, 4);
 }

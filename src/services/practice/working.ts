@@ -25,7 +25,7 @@ import {
 } from './unitCancelling';
 
 /** The lines that lead to one figure of the program. */
-export interface WorkedPart {
+interface WorkedPart {
   goal: 'weight' | 'dose' | 'rate';
   lines: WorkedLine[];
 }

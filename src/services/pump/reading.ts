@@ -9,7 +9,7 @@ import type { PumpState } from './pumpState';
 import type { Hook, SegmentKind, Slot, SyringeSize } from './slots';
 import type { Volume } from './volume';
 
-export type ModuleState = 'idle' | 'programming' | 'running' | 'paused' | 'alarm' | 'kvo' | 'off';
+type ModuleState = 'idle' | 'programming' | 'running' | 'paused' | 'alarm' | 'kvo' | 'off';
 
 /** Derived from delivery, the editor and the alarms, which are each kept apart. */
 export function moduleState(pump: PumpState, slot: Slot): ModuleState {

@@ -17,7 +17,7 @@ import { describeEvidence } from './evidenceWords';
 import { describeFinding } from './findingWords';
 
 /** What the events themselves cannot say of a session. */
-export interface SessionFacts {
+interface SessionFacts {
   label: string;
   startedAt: number;
   isLive: boolean;

@@ -31,7 +31,7 @@ export function briefInWords(brief: Brief, locale: Locale): string {
 }
 
 /** `Bag: 4 mg/250 mL` */
-export function supplyInWords({ entry }: Brief, locale: Locale): string {
+function supplyInWords({ entry }: Brief, locale: Locale): string {
   const t = translator(practiceMessages, locale);
   const strength = formatter(locale).strength(entry);
   const size = syringeFor(entry);

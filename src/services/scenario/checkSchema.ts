@@ -10,7 +10,7 @@ import { requiredText } from '@/utils/bilingualSchema';
 import { AWAITED_ACTIONS, COUNTED_EVENTS, LEARNER_ACTIONS } from './learnerActions';
 
 /** Seven days. */
-export const MAX_OFFSET_SEC = 604_800;
+const MAX_OFFSET_SEC = 604_800;
 export const MAX_SEQUENCE_LENGTH = 10;
 
 export const slotSchema = z.enum(SLOTS, 'required');

@@ -145,6 +145,5 @@ export const scenarioShape = z.object({
 export type ScenarioContainer = z.infer<typeof containerSchema>;
 export type ScenarioProgram = z.infer<typeof programSchema>;
 export type ScenarioModule = z.infer<typeof moduleSchema>;
-export type InitialState = z.infer<typeof initialStateSchema>;
 export type ScenarioStep = z.infer<typeof stepSchema>;
 export type Scenario = z.infer<typeof scenarioShape>;

@@ -1,4 +1,4 @@
-export type FileProblemCode =
+type FileProblemCode =
   | 'empty'
   | 'tooLarge'
   | 'unpacksTooLarge'

@@ -10,7 +10,7 @@ import { readWorkbook } from './sheets/readWorkbook';
 import type { Sheet } from './sheets/sheet';
 import { utf8Text } from './utf8Text';
 
-export interface IncomingFile {
+interface IncomingFile {
   name: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;

@@ -26,7 +26,7 @@ export interface ImportChoices {
   areaSource?: AreaSource;
 }
 
-export interface ImportContext {
+interface ImportContext {
   library: StoredLibrary;
   language: Language;
   /** Random. The ids of new records are made from it. */

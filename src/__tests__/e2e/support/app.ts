@@ -20,12 +20,12 @@ export interface DeviceOptions extends BrowserContextOptions {
   size?: keyof typeof sizes;
 }
 
-export interface AppOptions extends DeviceOptions {
+interface AppOptions extends DeviceOptions {
   /** A route such as `log?session=1`, or the whole address of another server. */
   path?: string;
 }
 
-export interface Activity {
+interface Activity {
   requests: string[];
   /** Uncaught errors. A test fails if it leaves any here. */
   errors: string[];

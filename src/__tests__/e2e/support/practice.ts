@@ -13,7 +13,7 @@ import { playing } from '../../support/bedside';
 import { solve } from '../../support/student';
 import { tap, tapLabel } from './touch';
 
-export async function tapSoftKey(page: Page, key: string): Promise<void> {
+async function tapSoftKey(page: Page, key: string): Promise<void> {
   while (!(await page.getByTestId(`soft-${key}`).isVisible())) await tap(page, 'soft-more');
   await tap(page, `soft-${key}`);
 }

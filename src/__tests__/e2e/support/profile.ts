@@ -7,7 +7,7 @@ import { chromium, type Page } from 'playwright-core';
 import { type DeviceOptions, touchDevice } from './app';
 import { launchOptions } from './browser';
 
-export interface Profile {
+interface Profile {
   folder: string;
   /** Starts a browser on this profile. The one before must have ended. */
   launch(options?: DeviceOptions): Promise<Page>;

@@ -13,7 +13,7 @@ import { launchOptions } from './browser';
 /** With a space, and a folder that is named like one of the app's routes. */
 const SUB_PATH = 'skills lab/library/';
 
-export interface SchoolSite {
+interface SchoolSite {
   url: string;
   /** Requests that failed, and uncaught errors. */
   failures: string[];

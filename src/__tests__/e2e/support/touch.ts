@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 
 type Role = Parameters<Page['getByRole']>[0];
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

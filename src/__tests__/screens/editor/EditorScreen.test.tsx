@@ -122,7 +122,7 @@ test('the live pump fills the starting state', async () => {
 test('an edit of the library reaches a scenario only when its author asks', async () => {
   const { runtime, device, repository } = await openEditor({ scenario: ownCopyOf('door-open') });
   screen.unmount();
-  await runtime.library.saveDrug({ ...libraryDrug('MS:heparin'), softMax: 1800 });
+  await runtime.storage.commit({ drugs: [{ ...libraryDrug('MS:heparin'), softMax: 1800 }] });
   const app = await openEditor({ device, repository, id: 'own-door-open' });
   form.press('Use the library’s version');
   await pressAndWait('Save');

@@ -16,9 +16,11 @@ async function pumpDrugs({ runtime }) {
 describe('built-in entries', () => {
   test('an edit and a deletion survive a restart, until they are restored', async () => {
     const first = await liveBedside();
-    await first.runtime.library.saveDrug({ ...heparin, diluentMl: 500 });
-    await first.runtime.library.saveDrug({ ...heparin, id: 'own', diluentMl: 100, builtIn: false });
-    await first.runtime.library.deleteDrug('ICU:propofol');
+    await first.runtime.storage.commit({ drugs: [{ ...heparin, diluentMl: 500 }] });
+    await first.runtime.storage.commit({
+      drugs: [{ ...heparin, id: 'own', diluentMl: 100, builtIn: false }],
+    });
+    await first.runtime.storage.commit({ deleteDrugs: ['ICU:propofol'] });
 
     const { library } = (await first.crash()).runtime;
     expect((await library.getDrug(heparin.id)).value.diluentMl).toBe(500);
@@ -29,8 +31,8 @@ describe('built-in entries', () => {
   });
 
   test('restoring brings back a deleted care area with its entries', async () => {
-    const { library } = (await liveBedside()).runtime;
-    await library.deleteCareArea('ICU');
+    const { library, storage } = (await liveBedside()).runtime;
+    await storage.commit({ deleteCareAreas: ['ICU'] });
     await library.restoreBuiltIns();
     expect(library.careAreas.getState().items).toContainEqual(careArea('ICU'));
     expect(await library.countDrugs()).toBe(builtInDrugs().length);
@@ -56,8 +58,8 @@ describe("the pump's drug list", () => {
     const { library, session } = bedside.runtime;
     const scenario = builtInScenario('septic-shock');
     const [edited, deleted] = scenario.drugs;
-    await library.saveDrug({ ...edited, diluentMl: 7 });
-    await library.deleteDrug(deleted.id);
+    await bedside.runtime.storage.commit({ drugs: [{ ...edited, diluentMl: 7 }] });
+    await bedside.runtime.storage.commit({ deleteDrugs: [deleted.id] });
     const copies = async (id) => (await pumpDrugs(bedside)).filter((drug) => drug.id === id);
 
     session.runScenario(scenario);
@@ -81,18 +83,18 @@ describe("the pump's care area", () => {
 
   test('takes an edit only once nothing runs', async () => {
     const bedside = (await liveBedside()).program({ rate: 500 });
-    await bedside.runtime.library.saveCareArea({ ...careArea('ICU'), maxRateMlH: 100 });
+    await bedside.runtime.storage.commit({ careAreas: [{ ...careArea('ICU'), maxRateMlH: 100 }] });
     expect(bedside.pump.careArea).toEqual(careArea('ICU'));
     expect(bedside.press('channelOff').pump.careArea.maxRateMlH).toBe(100);
   });
 
   test("stays the learner's choice until that area is deleted", async () => {
     const bedside = await liveBedside();
-    await bedside.runtime.library.saveCareArea(burns);
+    await bedside.runtime.storage.commit({ careAreas: [burns] });
     bedside.send({ type: 'chooseCareArea', careArea: burns });
     await bedside.runtime.settings.save({ volume: 0.5 });
     expect(bedside.pump.careArea.id).toBe('burns');
-    await bedside.runtime.library.deleteCareArea('burns');
+    await bedside.runtime.storage.commit({ deleteCareAreas: ['burns'] });
     expect(bedside.pump.careArea.id).toBe('ICU');
   });
 
@@ -100,7 +102,7 @@ describe("the pump's care area", () => {
     const bedside = await liveBedside();
     const scenario = builtInScenario('normal-infusion');
     bedside.runtime.session.runScenario(scenario);
-    await bedside.runtime.library.saveCareArea({ ...scenario.careArea, maxRateMlH: 1 });
+    await bedside.runtime.storage.commit({ careAreas: [{ ...scenario.careArea, maxRateMlH: 1 }] });
     expect(bedside.pump.careArea).toEqual(scenario.careArea);
   });
 });

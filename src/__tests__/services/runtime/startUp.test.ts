@@ -60,7 +60,9 @@ test.each([
   await settled();
   expect(runtime.storage.status.getState()).toMatchObject({ loaded: true, problem });
   expect(runtime.pumpDrugs.getState().drugs).toContainEqual(libraryDrug('ICU:heparin'));
-  expect(await runtime.library.deleteDrug('ICU:heparin')).toMatchObject({ saved: false });
+  expect(await runtime.storage.commit({ deleteDrugs: ['ICU:heparin'] })).toMatchObject({
+    saved: false,
+  });
 
   runtime.session.dispatch(OPEN_DOOR);
   const { items } = await createHistory(runtime.storage).listSessions();

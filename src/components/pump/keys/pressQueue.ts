@@ -12,7 +12,7 @@ interface Press {
 
 type Finger = number | string;
 
-export interface PressQueue {
+interface PressQueue {
   land: (finger: Finger, key: QueuedKey) => void;
   /** A finger that has slid off its key presses nothing. */
   lift: (finger: Finger, onKey: boolean) => void;

@@ -12,7 +12,7 @@ export type FaultMarker = (field: NativeMethods | null) => void;
 /** Is handed each field that shows a fault, so that a long form can bring the first into view. */
 export const FaultMarkerContext = createContext<FaultMarker | undefined>(undefined);
 
-export interface ShownFault {
+interface ShownFault {
   error?: string;
   ref?: FaultMarker;
 }

@@ -1,6 +1,6 @@
 import { foldText } from '@/utils/bilingual';
 
-export interface LetterRange {
+interface LetterRange {
   /** `A–D` */
   label: string;
   /** The position of the first name under each of its letters. */

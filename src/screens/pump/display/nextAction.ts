@@ -12,7 +12,7 @@ import { offeredFix } from '@/services/pump/softKeys';
 
 type Action = MessageKey<typeof nextActionMessages>;
 
-export interface NextAction {
+interface NextAction {
   action: Action;
   slot: Slot | null;
 }

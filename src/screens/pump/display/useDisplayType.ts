@@ -3,7 +3,7 @@ import { SMALLEST_TEXT } from '@/components/pump/PumpText';
 import { useLayout } from '../useLayout';
 
 /** Type sizes and the heights of the display's bands. */
-export interface DisplayType {
+interface DisplayType {
   small: number;
   body: number;
   title: number;

@@ -24,7 +24,7 @@ interface Styled {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Caption({ text }: { text: string }): ReactElement {
+function Caption({ text }: { text: string }): ReactElement {
   return (
     <PumpText centered size={SMALLEST_TEXT} weight="semiBold" color={colors.ink}>
       {text}

@@ -5,7 +5,7 @@ import { clamp, type PumpLayout } from '../layout';
 export const HEAD_HEIGHT = 22;
 
 /** The sizes within one module's column, from its bags down to its clamp. */
-export interface ColumnParts {
+interface ColumnParts {
   hangHeight: number;
   bodyHeight: number;
   padding: number;

@@ -42,7 +42,7 @@ export function useShownProgram(slot: Slot): ShownProgram {
   };
 }
 
-export interface ChannelStatus {
+interface ChannelStatus {
   light: Light;
   /** Such as `Infusing`, `Bolus` or `On hold 42:10`. */
   stateWords: string;

@@ -1,7 +1,7 @@
 /** Four keys to a row, unless a fifth column saves the learner a press of More. */
 const USUAL_COLUMNS = 4;
 
-export type SoftKeyPlace<Key> = Key | 'more' | 'blank';
+type SoftKeyPlace<Key> = Key | 'more' | 'blank';
 
 interface Room {
   columns: number;

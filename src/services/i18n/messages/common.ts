@@ -2,7 +2,6 @@ import { defineMessages } from '../catalogue';
 
 export const commonMessages = defineMessages({
   en: {
-    add: 'Add',
     back: 'Back',
     backToPump: 'Back to pump',
     cancel: 'Cancel',
@@ -14,10 +13,7 @@ export const commonMessages = defineMessages({
     save: 'Save',
     tryAgain: 'Try again',
     undo: 'Undo',
-    yes: 'Yes',
-    no: 'No',
     all: 'All',
-    none: 'None',
     loading: 'Loading…',
     saved: 'Saved',
     saveFailed: 'Could not save — try again',
@@ -30,7 +26,6 @@ export const commonMessages = defineMessages({
       'InfuDojo is for training and education only. It is not for patient care, and is not linked to any pump maker. Its drugs, limits and scenarios are teaching examples that no clinician has reviewed: never use them to treat a patient.',
   },
   es: {
-    add: 'Añadir',
     back: 'Atrás',
     backToPump: 'Volver a la bomba',
     cancel: 'Cancelar',
@@ -42,10 +37,7 @@ export const commonMessages = defineMessages({
     save: 'Guardar',
     tryAgain: 'Reintentar',
     undo: 'Deshacer',
-    yes: 'Sí',
-    no: 'No',
     all: 'Todo',
-    none: 'Ninguno',
     loading: 'Cargando…',
     saved: 'Guardado',
     saveFailed: 'No se pudo guardar — inténtelo de nuevo',

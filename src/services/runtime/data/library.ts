@@ -30,11 +30,6 @@ export interface Library {
   /** By English name and then id, so every device with this library gets the same order. */
   allDrugs(filter?: DrugFilter): Promise<Listing<Drug>>;
   getDrug(id: string): Promise<Found<Drug>>;
-  saveDrug(drug: Drug): Promise<SaveResult>;
-  deleteDrug(id: string): Promise<SaveResult>;
-  saveCareArea(careArea: CareArea): Promise<SaveResult>;
-  /** Its drugs go with it. */
-  deleteCareArea(id: string): Promise<SaveResult>;
   /** Built-in entries and deleted care areas return as shipped, unless the user has a twin of one. */
   restoreBuiltIns(): Promise<SaveResult>;
 }
@@ -69,10 +64,6 @@ export function createLibrary({ repository, revisions, commit, onCommitted }: St
     allDrugs,
     countDrugs: async (filter = {}) => (await repository).countDrugs(filter),
     getDrug: async (id) => parseRecord(await (await repository).getDrug(id), drugSchema),
-    saveDrug: (drug) => commit({ drugs: [drug] }),
-    deleteDrug: (id) => commit({ deleteDrugs: [id] }),
-    saveCareArea: (careArea) => commit({ careAreas: [careArea] }),
-    deleteCareArea: (id) => commit({ deleteCareAreas: [id] }),
     restoreBuiltIns: () =>
       allDrugs().then(
         ({ items }) =>

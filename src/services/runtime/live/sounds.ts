@@ -26,7 +26,7 @@ const BEEPS: Partial<Record<Command['type'], boolean>> = {
   readOrders: false,
 } satisfies Record<LearnerCommand['type'], boolean>;
 
-export interface Sounds {
+interface Sounds {
   /** Keeps the alarm tone in step with the pump, and chimes for a new order or cue. */
   follow(outcome: Outcome): void;
   /** Answers a learner's command. The instructor's make no sound that could give them away. */

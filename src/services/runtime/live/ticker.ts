@@ -3,11 +3,11 @@ import { timeMatters } from '@/services/records/checkpoint';
 import { isAtRest } from '@/services/session/elapse';
 import type { SessionState } from '@/services/session/sessionState';
 
-export const TICK_MS = 250;
+const TICK_MS = 250;
 /** Nothing moves while a stopped channel waits for the learner, but the wait must be resumable. */
 const WAITING_TICK_MS = 1000;
 
-export interface Ticker {
+interface Ticker {
   /** The real time spent in the foreground since the last call. */
   takeElapsedMs(): number;
   /** Ticks as often as this state needs, which for an idle pump is never. */

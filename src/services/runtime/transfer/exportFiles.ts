@@ -22,7 +22,7 @@ export type ExportRequest =
   | { kind: 'template' | 'library' | 'backup' }
   | { kind: 'pack'; withLibrary: boolean; scenarioIds: ReadonlySet<string> };
 
-export interface Export {
+interface Export {
   file: OutgoingFile;
   /** Once the file is written: how many stored records could not be read, and so are not in it. */
   countLeftOut(): number;

@@ -20,7 +20,7 @@ import {
 import type { Identity } from '../merge/newIdentities';
 import type { ArchiveContents } from './envelope';
 
-export interface DeviceContents extends StoredLibrary {
+interface DeviceContents extends StoredLibrary {
   scenarios: readonly Scenario[];
 }
 

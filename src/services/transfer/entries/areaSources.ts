@@ -9,7 +9,7 @@ import { meansNothing } from './readCells';
 /** Where a row that names no care area gets one. `above` is the last row that names one. */
 export type AreaSource = 'default' | 'above' | 'heading' | 'sheet';
 
-export interface AreaSources {
+interface AreaSources {
   /** Empty where every row names its care area. */
   options: AreaSource[];
   suggested: AreaSource;

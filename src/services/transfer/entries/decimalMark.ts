@@ -12,7 +12,7 @@ export interface DoubtfulFigure {
   valueWith: Record<DecimalMark, number>;
 }
 
-export interface DecimalFinding {
+interface DecimalFinding {
   /** The mark that the file's other figures show. */
   mark: DecimalMark | null;
   /** Set where the file does not settle how to read it. */

@@ -24,7 +24,7 @@ export interface StatedRow {
   entry: StatedEntry | null;
 }
 
-export interface ReadingRules {
+interface ReadingRules {
   decimalMark: DecimalMark;
   areaSource: AreaSource;
   /** The app's, which names are taken to be in unless the table says otherwise. */

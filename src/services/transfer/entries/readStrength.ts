@@ -30,7 +30,7 @@ interface Content {
   volumeMl: number | null;
 }
 
-export interface Bag {
+interface Bag {
   strength: Strength;
   /** False where the row gives only an amount per mL, which is then kept as so much in 1 mL. */
   hasVolume: boolean;

@@ -16,7 +16,7 @@ export interface SheetChoice {
   hasDrugs: boolean;
 }
 
-export interface SheetChoices {
+interface SheetChoices {
   choices: SheetChoice[];
   /** The position of the continuous infusions. */
   suggested: number;

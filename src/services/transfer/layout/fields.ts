@@ -2,7 +2,7 @@ import type { LimitName } from '@/services/clinical/limits';
 
 /** What a set of four limits applies to. */
 export type LimitSubject = 'dose' | 'duration' | 'bolus';
-export type LimitField = `${LimitSubject}.${LimitName}`;
+type LimitField = `${LimitSubject}.${LimitName}`;
 
 function fieldsOf(subject: LimitSubject): Record<LimitName, LimitField> {
   return {

@@ -22,7 +22,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-export interface FoundTables {
+interface FoundTables {
   tables: Table[];
   /** Rows with several figures that stand above any header. */
   strays: TableRow[];

@@ -23,7 +23,7 @@ test('undo is withdrawn once it would take a later edit with it', async () => {
   const app = await tablet();
   await app.take(FILE);
   expect(app.desk.store.getState().undo).not.toBeNull();
-  await app.runtime.library.saveDrug(libraryDrug('ICU:heparin'));
+  await app.runtime.storage.commit({ drugs: [libraryDrug('ICU:heparin')] });
   expect(app.desk.store.getState().undo).toBeNull();
 });
 
