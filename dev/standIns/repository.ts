@@ -11,7 +11,6 @@ import type {
 import { summaryOf } from '@/services/records/scenarioSummary';
 import {
   asStored,
-  compareText,
   filterDrugs,
   isAmong,
   pageOf,
@@ -23,6 +22,7 @@ import {
 import type { SessionHeader } from '@/services/records/sessionSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { EventLogEntry } from '@/services/session/eventLog';
+import { compareText } from '@/utils/compareText';
 import { createQueue } from '@/utils/queue';
 
 interface MemoryRepository extends Repository {

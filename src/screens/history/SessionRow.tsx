@@ -13,6 +13,7 @@ import { debriefMessages } from '@/services/i18n/messages/debrief';
 import { historyMessages } from '@/services/i18n/messages/history';
 import type { Session } from '@/services/records/sessionSchema';
 import { useLive } from '@/services/runtime/hooks';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { useDeleting } from './useDeleting';
 
@@ -41,7 +42,7 @@ export const SessionRow = memo(function SessionRow({
   return (
     <ListRow
       title={title}
-      subtitle={[format.time(startedAt), label].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([format.time(startedAt), label])}
       onPress={() => open('/debrief')}
       testID="session-row"
       actions={

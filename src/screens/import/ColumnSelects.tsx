@@ -14,11 +14,12 @@ import {
   type Layout,
 } from '@/services/transfer/layout/fields';
 import { columnLetters } from '@/services/transfer/sheets/sheet';
+import { joinFacts } from '@/utils/joinFacts';
 
 import type { ChoiceProps } from './Questions';
 
 function columnName({ index, header }: Column): string {
-  return [columnLetters(index), header].filter(Boolean).join(' · ');
+  return joinFacts([columnLetters(index), header]);
 }
 
 /** The column taken for each field of one table. */

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { importMessages } from '@/services/i18n/messages/import';
 import type { SheetPreview } from '@/services/runtime/transfer/previewFile';
+import { sumOf } from '@/utils/sumOf';
 
 import { ColumnSelects } from './ColumnSelects';
 import type { ChoiceProps } from './Questions';
@@ -19,7 +20,7 @@ export function SheetSelect({ preview, choices, onChoose }: SheetProps): ReactEl
   const t = useTranslator(importMessages);
   if (preview.sheetChoices[0]?.sheets[0]?.csv) return null;
   const options = preview.sheetChoices.map(({ sheets, hasDrugs }, value): Option<number> => {
-    const count = sheets.reduce((sum, { rows }) => sum + rows.length, 0);
+    const count = sumOf(sheets, ({ rows }) => rows.length);
     return {
       value,
       label:

@@ -6,6 +6,7 @@ import type { FilePreview } from '@/services/runtime/transfer/previewFile';
 import type { SkippedRow } from '@/services/transfer/entries/rowFault';
 import type { MergeMode } from '@/services/transfer/merge/libraryChanges';
 import type { Comparison } from '@/services/transfer/merge/libraryContents';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { skipInWords } from './faultWords';
 import {
@@ -31,7 +32,7 @@ export type OutcomeLines = Record<Fate, (() => Line)[]>;
 function skippedLine(row: SkippedRow, namesSheet: boolean, locale: Locale): Line {
   const place = translator(importMessages, locale)('row', { row: String(row.number) });
   return {
-    title: [namesSheet && row.sheet, place, row.text].filter(Boolean).join(' · '),
+    title: joinFacts([namesSheet && row.sheet, place, row.text]),
     details: [skipInWords(row.reason, locale)],
   };
 }

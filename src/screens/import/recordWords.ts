@@ -8,6 +8,7 @@ import { translator } from '@/services/i18n/translator';
 import type { Session } from '@/services/records/sessionSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { Bilingual } from '@/utils/bilingual';
+import { joinFacts } from '@/utils/joinFacts';
 
 /** A record as the preview lists it. */
 export interface RecordWords {
@@ -102,7 +103,7 @@ export function sessionWords(session: Session, locale: Locale): RecordWords {
   const parts = [t('session'), session.scenarioName && text(session.scenarioName), session.label];
   return {
     title: dateTime(session.startedAt),
-    subtitle: parts.filter(Boolean).join(' · '),
+    subtitle: joinFacts(parts),
     facts: [
       [t('name'), session.label || null],
       [t('events'), number(session.eventCount)],

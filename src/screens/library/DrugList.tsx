@@ -17,6 +17,7 @@ import { libraryMessages } from '@/services/i18n/messages/library';
 import { libraryFormMessages } from '@/services/i18n/messages/libraryForm';
 import { useCareAreas, useRuntime } from '@/services/runtime/hooks';
 import { useStored, useStoredList } from '@/services/runtime/useStored';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { ListHeader } from './ListHeader';
 import { UnreadableBanner } from './UnreadableBanner';
@@ -142,7 +143,7 @@ const DrugRow = memo(function DrugRow({
   return (
     <ListRow
       title={format.drug(drug)}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
       selected={selected}
       onPress={() => onSelect(drug)}
       testID="drug-row"

@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { logMessages } from '@/services/i18n/messages/log';
 import type { Session } from '@/services/records/sessionSchema';
+import { joinFacts } from '@/utils/joinFacts';
 
 type RowProps = Pick<ComponentProps<typeof ListRow>, 'actions' | 'onPress' | 'selected'>;
 
@@ -22,7 +23,7 @@ export function SessionRow({ session, isLive, ...row }: SessionRowProps): ReactE
     <ListRow
       {...row}
       title={session?.scenarioName ? format.text(session.scenarioName) : t('noScenario')}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
     >
       {isLive && <Badge tone="info" label={t('currentSession')} />}
     </ListRow>

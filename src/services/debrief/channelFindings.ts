@@ -3,6 +3,7 @@ import { SLOTS, type Slot } from '@/services/pump/slots';
 import { shownMl, type Volume } from '@/services/pump/volume';
 import { NO_TEXT } from '@/utils/bilingual';
 import { groupBy, type Group } from '@/utils/groupBy';
+import { sumOf } from '@/utils/sumOf';
 
 import type { Extent, Finding } from './finding';
 import { activeProgram, flowingLabel, roleOf, standingAt } from './flow';
@@ -44,7 +45,7 @@ function placeOf([{ fromMs, channel }]: Group<Flowing>): Pick<Finding, 'atMs' | 
 }
 
 function volumeMlOf(spans: readonly Flowing[]): number {
-  return shownMl(spans.reduce((sum, { volume }) => sum + volume, 0));
+  return shownMl(sumOf(spans, ({ volume }) => volume));
 }
 
 /** A mismatch that put the dose off an order is told with that dose, and not again here. */

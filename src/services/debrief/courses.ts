@@ -2,6 +2,7 @@ import { volumeFromDose } from '@/services/clinical/dose';
 import type { Prescription } from '@/services/pump/orderSchema';
 import { toMl } from '@/services/pump/volume';
 import { divide } from '@/utils/ratio';
+import { sumOf } from '@/utils/sumOf';
 
 import {
   flowingLabel,
@@ -62,7 +63,7 @@ function addPhase(course: Course, stretch: Stretch): void {
   const carriers = channels.filter(
     ({ order, reading }) => order?.prescription === prescription && isDelivering(reading),
   );
-  const share = roundShare(carriers.reduce((sum, carrier) => sum + (carrier.share ?? 0), 0));
+  const share = roundShare(sumOf(carriers, (carrier) => carrier.share ?? 0));
   const { fromMs, toMs } = stretch;
   const standing = standingOf(carriers, share);
   const givenBefore = course.given;

@@ -2,6 +2,7 @@ import { SLOTS, type Slot } from '@/services/pump/slots';
 import type { Volume } from '@/services/pump/volume';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { SessionEvent } from '@/services/session/eventLog';
+import { sumOf } from '@/utils/sumOf';
 
 import { tally } from './actionChecks';
 import type { AlarmResponse } from './alarmResponses';
@@ -73,9 +74,10 @@ function wrongMs(detail: FindingDetail): number {
 }
 
 function wrongDoseMsOn(slot: Slot, findings: readonly Finding[]): number {
-  return findings
-    .filter(({ severity, slots }) => severity === 'error' && slots.includes(slot))
-    .reduce((sum, { detail }) => sum + wrongMs(detail), 0);
+  return sumOf(
+    findings.filter(({ severity, slots }) => severity === 'error' && slots.includes(slot)),
+    ({ detail }) => wrongMs(detail),
+  );
 }
 
 function figuresOf(run: Run, findings: readonly Finding[], gaps: readonly Gap[]): KeyFigures {

@@ -2,6 +2,7 @@ import { MS_PER_SECOND } from '@/services/pump/clock';
 import type { ChannelReading } from '@/services/pump/reading';
 import type { SegmentKind, Slot } from '@/services/pump/slots';
 import { fromMl, toMl, type Volume } from '@/services/pump/volume';
+import { sumOf } from '@/utils/sumOf';
 
 import { metIf, notReached, type CheckOf, type Judgement } from './checkResult';
 import type { Course, Phase } from './courses';
@@ -48,7 +49,7 @@ export function judgeExcess(run: Run, { slots, maxSec }: CheckOf<'excess'>): Jud
   for (const course of courses) {
     for (const phase of course.phases) {
       const carriers = phase.carriers.filter(({ slot }) => slots.includes(slot));
-      const share = carriers.reduce((sum, carrier) => sum + (carrier.share ?? 0), 0);
+      const share = sumOf(carriers, (carrier) => carrier.share ?? 0);
       if (roundShare(share) <= HIGHEST_SHARE) continue;
       if (isInstructorsExcess(course, phase)) {
         instructorMs += lengthMs(phase);

@@ -3,6 +3,7 @@ import { MS_PER_MINUTE } from '@/services/pump/clock';
 import type { Mismatch } from '@/services/pump/mismatch';
 import { groupBy, type Group } from '@/utils/groupBy';
 import { divide, multiply } from '@/utils/ratio';
+import { sumOf } from '@/utils/sumOf';
 
 import type { CheckResult } from './checkResult';
 import { isGivenInFull, type Course, type Phase } from './courses';
@@ -40,7 +41,7 @@ function doseDetail(
   carrier: ChannelState,
 ): Omit<DoseFinding, keyof Extent> {
   const asWritten = { value: prescription.dose, unit: prescription.unit };
-  const rateMlH = carriers.reduce((sum, { reading }) => sum + reading.flowMlH, 0);
+  const rateMlH = sumOf(carriers, ({ reading }) => reading.flowMlH);
   const figures =
     prescription.kind === 'continuous'
       ? {

@@ -4,6 +4,7 @@ import type { ChannelReading } from '@/services/pump/reading';
 import { SLOTS, type SegmentKind, type Slot } from '@/services/pump/slots';
 import { volumePerMs, type Volume } from '@/services/pump/volume';
 import type { Actor, SessionEvent } from '@/services/session/eventLog';
+import { sumOf } from '@/utils/sumOf';
 
 import { flowingLabel, isFromWrongBag, roleOf, shareOf, trueWeightKg } from './flow';
 
@@ -156,5 +157,5 @@ export function lengthMs({ fromMs, toMs }: { fromMs: number; toMs: number }): nu
 }
 
 export function totalMs(spans: readonly { fromMs: number; toMs: number }[]): number {
-  return spans.reduce((total, span) => total + lengthMs(span), 0);
+  return sumOf(spans, (span) => lengthMs(span));
 }

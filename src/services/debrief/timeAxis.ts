@@ -1,5 +1,6 @@
 import type { ClockSpeed } from '@/services/pump/clock';
 import type { SessionEvent } from '@/services/session/eventLog';
+import { sumOf } from '@/utils/sumOf';
 
 import { hasCode } from './standingEvents';
 import { lengthMs } from './stretches';
@@ -28,9 +29,10 @@ export function pacesOf(events: readonly SessionEvent[], endMs: number): Pace[] 
     .map((change, index) => ({ ...change, toMs: changes[index + 1]?.fromMs ?? endMs }))
     .filter((span) => lengthMs(span) > 0);
   const realMs = (isFast: boolean): number =>
-    spans
-      .filter(({ speed }) => speed > 1 === isFast)
-      .reduce((sum, span) => sum + lengthMs(span) / span.speed, 0);
+    sumOf(
+      spans.filter(({ speed }) => speed > 1 === isFast),
+      (span) => lengthMs(span) / span.speed,
+    );
   const slowMs = realMs(false);
   const fastMs = realMs(true);
   const fastShare = slowMs === 0 ? 1 : Math.min(FAST_SHARE, fastMs / (fastMs + slowMs));

@@ -4,6 +4,7 @@ import type { Container } from '@/services/pump/line';
 import type { Order, Prescription } from '@/services/pump/orderSchema';
 import type { Program } from '@/services/pump/program';
 import type { RangedField, Refusal } from '@/services/pump/refusals';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { formatter } from './format';
 import type { Locale } from './locale';
@@ -84,7 +85,7 @@ export function programInWords(program: Program, locale: Locale): string {
     format.quantity(rateMlH, 'mL/h'),
     `${term('field.vtbi')} ${format.quantity(vtbiMl, 'mL')}`,
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinFacts(parts);
 }
 
 /** `0.1 mcg/kg/min`, or `2 g over 30 min`. */

@@ -2,6 +2,7 @@ import type { Mismatch } from '@/services/pump/mismatch';
 import type { ChannelReading } from '@/services/pump/reading';
 import { shownMl } from '@/services/pump/volume';
 import type { EventDetail, SessionEvent } from '@/services/session/eventLog';
+import { joinFacts } from '@/utils/joinFacts';
 
 import {
   breachInWords,
@@ -19,10 +20,6 @@ import { translator } from './translator';
 /** What happened, and then its figures or text, if it has any. */
 type EventWords = readonly [headline: string, particulars?: string];
 
-function listed(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** The new figures, each with its old value where that changed. */
 function titrationInWords(
   { from, program, typedVtbiMl }: Extract<EventDetail, { code: 'titrated' }>,
@@ -39,13 +36,13 @@ function titrationInWords(
     if (before === null || before === after || !isComparable) return to;
     return t('titrated.change', { from: before, to });
   };
-  return listed(
+  return joinFacts([
     program.drug ? format.drug(program.drug) : term('basicInfusion'),
     figure('weightKg', 'kg'),
     figure('doseValue', program.doseUnit),
     figure('rateMlH', 'mL/h'),
     typedVtbiMl !== null && `${term('field.vtbi')} ${format.quantity(typedVtbiMl, 'mL')}`,
-  );
+  ]);
 }
 
 /** `Wrong weight`, `the pump has 154 kg; the patient weighs 70 kg` */
@@ -75,7 +72,7 @@ function readingWords(reading: ChannelReading, locale: Locale): EventWords {
   if (reading.flowMlH === 0 || reading.source === null) return [t('reading.still'), total];
   return [
     t('reading.flowing', { rate: quantity(reading.flowMlH, 'mL/h') }),
-    listed(labelInWords(reading.labels[reading.source], locale), total),
+    joinFacts([labelInWords(reading.labels[reading.source], locale), total]),
   ];
 }
 
@@ -106,11 +103,11 @@ export function eventWords(detail: EventDetail, locale: Locale): EventWords {
     case 'hardLimitBlock':
       return [
         t(detail.code),
-        listed(
+        joinFacts([
           text(detail.drugName),
           detail.segment !== 'primary' && term(`segment.${detail.segment}`),
           breachInWords(detail.breach, detail.code === 'override' ? 'soft' : 'hard', locale),
-        ),
+        ]),
       ];
     case 'labelMismatch':
       return mismatchWords(detail.mismatch, locale);
@@ -122,13 +119,13 @@ export function eventWords(detail: EventDetail, locale: Locale): EventWords {
     case 'alarmInjected':
       return [
         t('alarmInjected'),
-        listed(term(`alarm.${detail.kind}`), detail.site && term(`fault.${detail.site}`)),
+        joinFacts([term(`alarm.${detail.kind}`), detail.site && term(`fault.${detail.site}`)]),
       ];
     case 'silenced': {
       const names = detail.alarms.map(({ slot, kind }) =>
         slot ? `${term(`alarm.${kind}`)} (${slot})` : term(`alarm.${kind}`),
       );
-      return [t('silenced'), listed(...names)];
+      return [t('silenced'), joinFacts([...names])];
     }
     case 'restartRefused':
       return [t('restartRefused'), term(`cause.${detail.cause}`)];
@@ -138,12 +135,15 @@ export function eventWords(detail: EventDetail, locale: Locale): EventWords {
         term(`place.${detail.place}`),
       ];
     case 'lineFixed':
-      return [t('lineFixed'), listed(detail.place && term(`place.${detail.place}`))];
+      return [t('lineFixed'), joinFacts([detail.place && term(`place.${detail.place}`)])];
     case 'containerHung': {
       const volume = quantity(shownMl(detail.container.remaining), 'mL');
       return [
         t(`containerHung.${detail.hook}`),
-        listed(containerInWords(detail.container, locale), t('containerHung.left', { volume })),
+        joinFacts([
+          containerInWords(detail.container, locale),
+          t('containerHung.left', { volume }),
+        ]),
       ];
     }
     case 'volumesCleared':

@@ -1,6 +1,7 @@
 import { I18n } from 'i18n-js';
 
 import type { Language } from '@/utils/bilingual';
+import { oncePer } from '@/utils/oncePer';
 
 import type { MessageKey, Messages, Plural } from './catalogue';
 import { oncePerLocale, type Locale } from './locale';
@@ -54,14 +55,11 @@ function createTranslator(catalogue: AnyCatalogue, locale: Locale): AnyTranslato
   };
 }
 
-const translators = new WeakMap<AnyCatalogue, (locale: Locale) => AnyTranslator>();
+const translatorsOf = oncePer((catalogue: AnyCatalogue) =>
+  oncePerLocale((locale) => createTranslator(catalogue, locale)),
+);
 
 /** The same catalogue and an equal locale always give the same function. */
 export function translator<C extends AnyCatalogue>(catalogue: C, locale: Locale): Translator<C> {
-  let forLocale = translators.get(catalogue);
-  if (!forLocale) {
-    forLocale = oncePerLocale((wanted) => createTranslator(catalogue, wanted));
-    translators.set(catalogue, forLocale);
-  }
-  return forLocale(locale) as Translator<C>;
+  return translatorsOf(catalogue)(locale) as Translator<C>;
 }

@@ -1,6 +1,7 @@
 import { str as crc32 } from 'crc-32';
 
 import { seededRandom } from '@/utils/seededRandom';
+import { sumOf } from '@/utils/sumOf';
 
 import type { Exercise } from './exercise';
 import { drawExercise, sourcesFor, type OrderBook } from './orderBook';
@@ -27,7 +28,7 @@ const libraryDigits = (book: OrderBook, choice: string): string =>
 
 /** As in a ten-digit ISBN: it shows any one wrong digit, and any two that have changed places. */
 function checkDigit(body: string): number {
-  return [...body].reduce((sum, digit, index) => sum + Number(digit) * (index + 1), 0) % 11;
+  return sumOf([...body], (digit, index) => Number(digit) * (index + 1)) % 11;
 }
 
 /** Each variant is another set of the same skills. */

@@ -4,6 +4,7 @@ import type { CareArea, Drug } from '@/services/clinical/drugSchema';
 import { labelOf } from '@/services/clinical/label';
 import { LIMIT_NAMES, type Limits } from '@/services/clinical/limits';
 import { foldText, LANGUAGES, textIn, type Bilingual } from '@/utils/bilingual';
+import { compareText } from '@/utils/compareText';
 import { groupBy } from '@/utils/groupBy';
 
 import { isDrip, isFluid, moduleTypeFor } from './entryUses';
@@ -90,8 +91,7 @@ export function shelve(careAreas: readonly CareArea[], drugs: readonly Drug[]): 
       const area = areas.get(entry.careAreaId);
       return area ? { entry, area, content: contentOf(entry, area) } : [];
     })
-    // Not localeCompare, whose order differs from one device to another.
-    .sort((a, b) => Number(a.content > b.content) - Number(a.content < b.content));
+    .sort((a, b) => compareText(a.content, b.content));
   const stock = groupBy(listed, ({ area }) => area.id).flatMap((group) => {
     const entries = group.map(({ entry }) => entry);
     return stockOf(group[0].area, entries);

@@ -1,6 +1,10 @@
 export const DIGITS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
 export type Digit = (typeof DIGITS)[number];
 
+export function isDigit(key: string): key is Digit {
+  return DIGITS.some((digit) => digit === key);
+}
+
 export const ENTRY_FIELDS = ['weight', 'dose', 'rate', 'vtbi', 'duration', 'hold'] as const;
 export type EntryField = (typeof ENTRY_FIELDS)[number];
 

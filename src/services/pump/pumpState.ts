@@ -1,5 +1,6 @@
 import type { CareArea } from '@/services/clinical/drugSchema';
 import { NO_TEXT, type Bilingual } from '@/utils/bilingual';
+import { sumOf } from '@/utils/sumOf';
 
 import type { Alarm } from './alarmPolicy';
 import type { Clock } from './clock';
@@ -92,5 +93,5 @@ export function hasInfusion(pump: PumpState): boolean {
 
 /** What all the channels have counted since Clear. */
 export function totalCounted(pump: PumpState): Volume {
-  return Object.values(pump.modules).reduce((total, module) => total + module.counted, 0);
+  return sumOf(Object.values(pump.modules), (module) => module.counted);
 }

@@ -1,6 +1,7 @@
 import type { Drug } from '@/services/clinical/drugSchema';
 import type { EventLogEntry } from '@/services/session/eventLog';
 import { foldText, LANGUAGES, textIn, type Language } from '@/utils/bilingual';
+import { compareText } from '@/utils/compareText';
 
 import type {
   DrugFilter,
@@ -31,10 +32,6 @@ export function storedByKey(values: object = {}): StoredRecord[] {
 
 export function pageOf<Item>(items: Item[], { offset = 0, limit = Infinity }: Page): Item[] {
   return items.slice(offset, offset + limit);
-}
-
-export function compareText(a: string, b: string): number {
-  return Number(a > b) - Number(a < b);
 }
 
 export function drugSortKey(drug: Drug, language: Language): string {

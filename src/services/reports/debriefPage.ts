@@ -9,6 +9,7 @@ import { shownMl } from '@/services/pump/volume';
 import type { Check } from '@/services/scenario/checkSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { SessionEvent } from '@/services/session/eventLog';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { describeCheck } from './checkWords';
 import { alarmsTable, truthsTable, type Table } from './debriefTables';
@@ -104,14 +105,12 @@ function bylineOf(
   const { pageText: t, format, duration } = wordingIn(locale);
   const patient = scenario?.initialState.patient;
   const [real, pump] = [duration(realMs), duration(pumpMs)];
-  return [
+  return joinFacts([
     facts.label,
     format.dateTime(facts.startedAt),
     real === pump ? real : t('pumpTime', { real, pump }),
     patient && `${format.text(patient.name)}, ${format.quantity(patient.weightKg, 'kg')}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function noticesOf(
@@ -137,7 +136,7 @@ function findingLines({ findings, scenario, checks }: Debrief, locale: Locale): 
     const isTimed = severity !== 'good' && finding.detail.code !== 'check';
     const tag = [t(`severity.${severity}`), channel, isTimed && clock(atMs)];
     const words = describeFinding(finding, scenario, locale);
-    return { severity, tag: tag.filter(Boolean).join(' · '), ...words };
+    return { severity, tag: joinFacts(tag), ...words };
   });
   const isFaultless =
     !findings.some(({ severity }) => severity === 'error' || severity === 'risk') &&

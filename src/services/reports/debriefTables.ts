@@ -6,6 +6,7 @@ import type { Locale } from '@/services/i18n/locale';
 import { MS_PER_SECOND } from '@/services/pump/clock';
 import type { Mismatch } from '@/services/pump/mismatch';
 import type { Patient } from '@/services/pump/orderSchema';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { secondsInWords } from './checkWords';
 import { wordingIn } from './debriefWording';
@@ -151,13 +152,11 @@ function alarmRow(alarm: AlarmResponse, locale: Locale): TableRow {
   const places = looked.map((place) => term(`place.${place}`)).join(', ');
   return {
     head: term(`alarm.${kind}`),
-    note: [
+    note: joinFacts([
       clock(raised.pumpMs),
       slot && term('channel', { slot }),
       places && t('alarms.looked', { places }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     cells: [
       cell(alarm.silencedAfterMs === null ? t('alarms.notSilenced') : time(alarm.silencedAfterMs)),
       cell(

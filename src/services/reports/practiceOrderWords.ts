@@ -11,6 +11,7 @@ import { answerTo, doseStep, type Brief } from '@/services/practice/brief';
 import { moduleTypeFor, syringeFor } from '@/services/practice/entryUses';
 import { alarmTwistOf, DRILLS } from '@/services/practice/orders/alarms';
 import { ERROR_TWISTS } from '@/services/practice/skills';
+import { joinFacts } from '@/utils/joinFacts';
 
 /** `Heparin: increase by 2 units/kg/h` */
 export function briefInWords(brief: Brief, locale: Locale): string {
@@ -56,9 +57,7 @@ export function givensInWords(brief: Brief, locale: Locale): string {
   const { fromDose, prescription } = brief;
   const dose = fromDose && formatter(locale).quantity(fromDose, prescription.unit);
   const running = dose && translator(practiceMessages, locale)('wasRunning', { dose });
-  return [patientInWords(brief, locale), supplyInWords(brief, locale), running]
-    .filter(Boolean)
-    .join(' · ');
+  return joinFacts([patientInWords(brief, locale), supplyInWords(brief, locale), running]);
 }
 
 /** The soft limits, as a drug reference would give them. Null unless the entry has both. */

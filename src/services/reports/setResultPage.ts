@@ -7,6 +7,7 @@ import { translator } from '@/services/i18n/translator';
 import type { Feedback } from '@/services/practice/feedbackSchema';
 import { countRight, type SetRecord } from '@/services/practice/progress';
 import { spacedCode } from '@/services/practice/setWork';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { html, type Markup } from './html';
 import { fieldsInWords, missedInWords } from './practiceFeedbackWords';
@@ -49,7 +50,7 @@ function givenAnswer(feedback: Feedback, locale: Locale): string {
   const { quantity } = formatter(locale);
   const { doseValue, doseUnit, rateMlH } = programmed;
   const figures = [doseValue && quantity(doseValue, doseUnit), quantity(rateMlH, 'mL/h')];
-  return figures.filter(Boolean).join(' · ');
+  return joinFacts(figures);
 }
 
 function rowOf(feedback: Feedback, index: number, locale: Locale): Markup {

@@ -6,6 +6,7 @@ import type { Drug } from '@/services/clinical/drugSchema';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { scenarioFieldMessages } from '@/services/i18n/messages/scenarioFields';
 
+import { alphabetically } from './alphabetically';
 import type { BoundField } from './useFields';
 
 interface DrugSelectProps extends FieldProps, BoundField<string | null> {
@@ -24,8 +25,7 @@ export function DrugSelect({ drugs, noneLabel, ...select }: DrugSelectProps): Re
       const description = drug.bolus ? `${unit} · ${t('allowsBolus')}` : unit;
       return { value: drug.id, label: format.drug(drug), description };
     });
-    const { compare } = new Intl.Collator(undefined, { numeric: true });
-    entries.sort((a, b) => compare(a.label, b.label));
+    entries.sort((a, b) => alphabetically(a.label, b.label));
     return [{ value: null, label: noneLabel }, ...entries];
   }, [drugs, format, noneLabel, t]);
   return <Select {...select} options={options} />;

@@ -12,6 +12,7 @@ import { scenarioFieldMessages } from '@/services/i18n/messages/scenarioFields';
 import type { Slot } from '@/services/pump/slots';
 import { prescribe, type OrderDraft } from '@/services/scenario/authoring/orderDraft';
 
+import { alphabetically } from './alphabetically';
 import { partOf, type Part } from './part';
 import { PrescriptionFields } from './PrescriptionFields';
 import { useFaultAt, useFields } from './useFields';
@@ -36,7 +37,7 @@ function OrderedDrugSelect(props: OrderFieldsProps): ReactElement {
     [drugs, format],
   );
   const options = useMemo(() => {
-    const sorted = [...new Set(names)].sort(new Intl.Collator().compare);
+    const sorted = [...new Set(names)].sort(alphabetically);
     return [null, ...sorted].map((name) => ({ value: name, label: name ?? t('wordsOnly') }));
   }, [names, t]);
 

@@ -9,6 +9,7 @@ import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { editorStartMessages } from '@/services/i18n/messages/editorStart';
 import type { Patient } from '@/services/pump/orderSchema';
 import { NO_TEXT } from '@/utils/bilingual';
+import { joinFacts } from '@/utils/joinFacts';
 import type { Unfinished } from '@/utils/unfinished';
 
 import { AddButton } from '../AddButton';
@@ -59,7 +60,7 @@ export function PatientPanel(): ReactElement {
   return (
     <Disclosure
       title={t('patientAndHandover')}
-      summary={wristband?.filter(Boolean).join(' · ') ?? t('patientHint')}
+      summary={wristband ? joinFacts(wristband) : t('patientHint')}
       faults={[...part.faults, ...handover.faults]}
     >
       {patient ? (

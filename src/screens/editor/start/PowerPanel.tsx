@@ -9,6 +9,7 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { editorStartMessages } from '@/services/i18n/messages/editorStart';
 import { POWER_SOURCES } from '@/services/pump/power';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { Disclosure } from '../Disclosure';
 import { useStartPart } from '../editorContext';
@@ -32,7 +33,7 @@ export function PowerPanel(): ReactElement {
   return (
     <Disclosure
       title={t('powerAndLine')}
-      summary={summary.filter(Boolean).join(' · ')}
+      summary={joinFacts(summary)}
       faults={[...battery.faults, ...delay.faults]}
     >
       <FieldRow minWidth={200}>

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { sumOf } from '@/utils/sumOf';
+
 import type { Edges, Scroller } from '../scroller';
 
 /** A finger this near the top or the bottom of the page scrolls it, faster the nearer it is. */
@@ -62,7 +64,7 @@ export function createRowDrag(rows: Rows, scroller: Scroller): RowDrag {
   function follow(): void {
     if (!grip) return;
     const { from, startY, heights } = grip;
-    const sum = (part: number[]): number => part.reduce((total, height) => total + height, 0);
+    const sum = (part: number[]): number => sumOf(part, (height) => height);
     const pulled = fingerY + scroller.offset() - startY;
     // Kept inside the grid: beyond it, the row would lengthen the page and scroll it for ever.
     const lowest = sum(heights.slice(from + 1));

@@ -7,7 +7,7 @@ import { colors } from '@/components/theme';
 import { useLocale, useTranslator } from '@/services/i18n/hooks';
 import { pumpKeyMessages } from '@/services/i18n/messages/pumpKeys';
 import type { HardKey } from '@/services/pump/commands';
-import { DIGITS, type Digit } from '@/services/pump/entry';
+import { isDigit } from '@/services/pump/entry';
 import { isTyping } from '@/services/pump/pump';
 
 import { clamp } from '../layout';
@@ -20,10 +20,6 @@ const LOOKS: Partial<Record<HardKey, KeyLook>> = {
   start: 'start',
   silence: 'silence',
 };
-
-function isDigit(key: HardKey): key is Digit {
-  return DIGITS.some((digit) => digit === key);
-}
 
 export const Keypad = memo(function Keypad(): ReactElement {
   const { keypad, gap } = useLayout();

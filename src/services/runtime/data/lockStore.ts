@@ -10,6 +10,7 @@ import {
   type PinRecord,
 } from '@/services/lock/pinRules';
 import type { DeviceServices } from '@/services/ports';
+import { createQueue } from '@/utils/queue';
 
 import { hashNewPin, hashPin } from './pinHash';
 import type { SettingsStore } from './settings';
@@ -70,16 +71,13 @@ export function createLock(
   }
 
   // Tries take turns, so that quick ones are all counted.
-  let lastTry: Promise<PinVerdict> = Promise.resolve('wrong');
+  const inTurn = createQueue();
 
   const store: StoreApi<Lock> = createStore<Lock>((set) => ({
     phase: 'locked',
     request: () => void request(),
     lock: () => set({ phase: 'locked' }),
-    tryPin(pin) {
-      lastTry = lastTry.then(() => judge(pin)).catch(() => 'failed');
-      return lastTry;
-    },
+    tryPin: (pin) => inTurn(() => judge(pin)).catch(() => 'failed'),
     setPin: (pin) => setPin(pin).catch(() => false),
     forgetPin: async () => save(afterForgotPin(await currentRecord(), clock.wallMs())),
     dismissPinCleared: () => save({ pinClearedAt: null }),

@@ -15,6 +15,7 @@ import {
 import { codeFault, exercisesOf } from '@/services/practice/setWork';
 import type { SkillChoice } from '@/services/practice/skills';
 import { stageOf } from '@/services/practice/stage';
+import { oncePer } from '@/utils/oncePer';
 
 import type { Live } from '../live/liveSession';
 import type { PracticeView } from '../practiceView';
@@ -193,11 +194,5 @@ function createPracticeDesk(runtime: Runtime): PracticeDesk {
   return desk;
 }
 
-const desks = new WeakMap<Runtime, PracticeDesk>();
-
 /** Built on first use and not with the runtime, so that the pump loads none of it. */
-export function practiceDeskOf(runtime: Runtime): PracticeDesk {
-  const desk = desks.get(runtime) ?? createPracticeDesk(runtime);
-  desks.set(runtime, desk);
-  return desk;
-}
+export const practiceDeskOf = oncePer(createPracticeDesk);

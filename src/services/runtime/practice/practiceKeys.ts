@@ -1,11 +1,9 @@
 import { CODE_LENGTH } from '@/services/practice/setWork';
 import type { HardKey } from '@/services/pump/commands';
-import { DIGITS } from '@/services/pump/entry';
+import { isDigit } from '@/services/pump/entry';
 
 import type { Runtime } from '../runtime';
 import type { PracticeDesk } from './practiceDesk';
-
-const isDigit = (key: HardKey): boolean => DIGITS.some((digit) => digit === key);
 
 function typeCode({ services }: Runtime, desk: PracticeDesk, key: HardKey): void {
   const { typedCode } = desk.store.getState();

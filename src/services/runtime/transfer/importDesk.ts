@@ -10,6 +10,7 @@ import {
   type MergeMode,
   type Reversible,
 } from '@/services/transfer/merge/libraryChanges';
+import { oncePer } from '@/utils/oncePer';
 
 import type { Runtime } from '../runtime';
 import type { SaveResult } from '../saving/storage';
@@ -83,11 +84,5 @@ function createImportDesk({ services, storage }: Runtime): ImportDesk {
   };
 }
 
-const desks = new WeakMap<Runtime, ImportDesk>();
-
 /** Made on first use and not with the runtime, so that the pump loads none of this. */
-export function importDeskOf(runtime: Runtime): ImportDesk {
-  const desk = desks.get(runtime) ?? createImportDesk(runtime);
-  desks.set(runtime, desk);
-  return desk;
-}
+export const importDeskOf = oncePer(createImportDesk);
