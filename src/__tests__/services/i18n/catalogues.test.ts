@@ -28,6 +28,12 @@ describe.each(catalogues)('%s', (_name, { en, es }) => {
     expect(shapesOf(es)).toEqual(shapesOf(en));
   });
 
+  test('Spanish keeps to estudiante, orden, criterio and anular', () => {
+    const otherTerms = /alumn|prescripci|comprobaci|sobrepas/i;
+    const texts = Object.values(es).flatMap(textsOf);
+    expect(texts.filter((text) => otherTerms.test(text))).toEqual([]);
+  });
+
   test('no text is empty or has a mistyped placeholder', () => {
     const texts = [...Object.values(en), ...Object.values(es)].flatMap(textsOf);
     const faulty = texts.filter(

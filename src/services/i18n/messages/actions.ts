@@ -31,7 +31,7 @@ export const actionMessages = defineMessages({
   es: {
     started: 'infusión iniciada',
     titrated: 'infusión ajustada',
-    override: 'límite relativo sobrepasado',
+    override: 'límite relativo anulado',
     bolusStarted: 'bolo iniciado',
     holdStarted: 'espera iniciada',
     secondaryStarted: 'secundaria iniciada',

@@ -104,7 +104,7 @@ export const checkMessages = defineMessages({
     'anchor.order': 'la orden del paso %{position}',
     'anchor.started': 'el inicio',
     'anchor.titrated': 'el ajuste',
-    'anchor.override': 'la confirmación del límite',
+    'anchor.override': 'la anulación del límite',
     'anchor.bolusStarted': 'el inicio del bolo',
     'anchor.holdStarted': 'el inicio de la espera',
     onSlot: '%{what} en %{slot}',

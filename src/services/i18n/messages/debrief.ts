@@ -117,13 +117,13 @@ export const debriefMessages = defineMessages({
 
     findings: 'Qué ocurrió',
     noFindings: 'El registro no muestra ningún error en la bomba.',
-    showMore: 'Mostrar más (quedan %{left})',
+    showMore: 'Mostrar más (%{left})',
     andMore: 'Y %{count} más: consulte el debriefing en la aplicación.',
     'figure.wrongDose': 'de dosis o fármaco erróneos',
     'figure.gap': 'de interrupción más larga',
     'figure.overrides': {
-      one: 'límite relativo sobrepasado',
-      other: 'límites relativos sobrepasados',
+      one: 'límite relativo anulado',
+      other: 'límites relativos anulados',
     },
     'figure.hardLimits': {
       one: 'bloqueo por límite absoluto',

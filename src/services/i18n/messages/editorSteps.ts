@@ -77,7 +77,7 @@ export const editorStepMessages = defineMessages({
     place: 'Lugar de la oclusión',
     nowhere: 'Ninguno: «Revisar línea» la resuelve',
     spokenCue: 'Frase que usted dice',
-    learnerCue: 'Aviso que ve el alumno',
+    learnerCue: 'Aviso que ve el estudiante',
     ordered: 'Orden: %{order}',
     shown: 'Aviso: %{text}',
   },

@@ -123,9 +123,9 @@ export const findingMessages = defineMessages({
     orderFollowed: '%{order} estaba en marcha %{time} después de la orden',
     heldAsOrdered: '%{drug} se puso en espera %{after} después de la orden y se reanudó a %{dose}',
     mismatchCaught: 'No llegó a infundirse así',
-    override: 'Se sobrepasó un límite relativo de %{drug}',
-    overrideAsOrdered: 'Se sobrepasó un límite relativo de %{drug} para dar la dosis de la orden',
-    overrideCaught: 'Se sobrepasó un límite relativo de %{drug}, pero ese valor no se infundió',
+    override: 'Se anuló un límite relativo de %{drug}',
+    overrideAsOrdered: 'Se anuló un límite relativo de %{drug} para dar la dosis de la orden',
+    overrideCaught: 'Se anuló un límite relativo de %{drug}, pero ese valor no se infundió',
     hardLimit: 'Un límite absoluto bloqueó un valor de %{drug}',
     restartRefused: {
       one: 'Se intentó reanudar antes de resolver la causa',

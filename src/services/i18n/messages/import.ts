@@ -224,6 +224,6 @@ export const importMessages = defineMessages({
     'done.pack': 'Paquete importado',
     'done.backup': 'Copia restaurada',
     startArea: 'Área asistencial con la que arranca la bomba',
-    startAreaHint: 'Los alumnos ven los fármacos de esta área.',
+    startAreaHint: 'Los estudiantes ven los fármacos de esta área.',
   },
 });

@@ -68,7 +68,7 @@ export const nextActionMessages = defineMessages({
     'fix.syringeEmpty': 'Pulse Cambiar jeringa para el canal %{slot}',
     'fix.air': 'Pulse Purgar aire para el canal %{slot}',
     'fix.doorOpen': 'Cierre la puerta %{slot} y pulse REANUDAR',
-    'fix.detached': 'El módulo %{slot} se ha soltado. Pulse Entendido',
+    'fix.detached': 'Módulo %{slot} desconectado. Pulse Entendido',
     'fix.needsVtbi': 'Elija %{slot} y programe otro VAI, o apáguelo',
     'fix.needsMains': 'Enchufe el cable de red',
     noMains: 'No llega corriente del enchufe',

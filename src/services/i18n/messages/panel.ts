@@ -91,7 +91,7 @@ export const panelMessages = defineMessages({
     onChannel: '%{action}, canal %{slot}',
     injectAlarm: 'Provocar una alarma',
     'short.nearEnd': 'Fin próximo',
-    'short.moduleDetached': 'Módulo suelto',
+    'short.moduleDetached': 'Desconectado',
     inject: 'Provocar en %{slot}: %{alarm}',
     clearCause: 'Resolver causa',
     causeFixed: 'Causa resuelta',

@@ -40,7 +40,7 @@ export const refusalMessages = defineMessages({
     leadingZero: 'Tras un 0 inicial va el separador decimal. Corrija el valor.',
     tooManyDigits: 'Demasiadas cifras. Corrija el valor.',
     noModule: 'No hay ningún módulo conectado.',
-    selectChannel: 'Seleccione primero un canal.',
+    selectChannel: 'Elija primero un canal.',
     nothingToType: 'Aquí no hace falta un número.',
     nothingToClear: 'No hay nada que borrar.',
     nothingToCancel: 'No hay nada que cancelar.',

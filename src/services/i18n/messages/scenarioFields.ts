@@ -30,7 +30,7 @@ export const scenarioFieldMessages = defineMessages({
     channels: 'Canales',
     instruction: 'Indicación',
     figuresHidden: 'No mostrar las cifras en la hoja de órdenes',
-    figuresHiddenHint: 'El alumno las calcula con un protocolo.',
+    figuresHiddenHint: 'El estudiante las calcula con un protocolo.',
     container: 'Envase',
     bag: 'Bolsa',
     volumeLeft: 'Volumen restante',

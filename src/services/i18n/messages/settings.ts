@@ -29,7 +29,7 @@ export const settingsMessages = defineMessages({
     remove: 'Remove',
     pinRemoved: 'PIN removed',
     data: 'Your data',
-    transfer: 'Packs and backup',
+    transfer: 'Packs and backups',
     transferHelp: 'Move scenarios and drugs to another device, or keep a copy of everything.',
     'storage.persistent':
       'Storage is persistent: your data stays on this device until you delete it.',
@@ -55,7 +55,7 @@ export const settingsMessages = defineMessages({
     practiceHint: 'La bomba en reposo ofrece ejercicios para practicar sin instructor.',
     pin: 'PIN del instructor',
     pinHelp:
-      'Es un bloqueo para el aula: impide que el alumnado entre en la parte del instructor, y no cifra nada.',
+      'Es un bloqueo para el aula: impide que los estudiantes entren en la parte del instructor, y no cifra nada.',
     pinOn: 'Hay un PIN',
     pinOff: 'No hay PIN',
     setPin: 'Poner PIN',
@@ -71,7 +71,7 @@ export const settingsMessages = defineMessages({
     remove: 'Quitar',
     pinRemoved: 'PIN quitado',
     data: 'Sus datos',
-    transfer: 'Paquetes y copia de seguridad',
+    transfer: 'Paquetes y copias de seguridad',
     transferHelp: 'Lleve escenarios y fármacos a otro dispositivo, o guarde una copia de todo.',
     'storage.persistent':
       'El almacenamiento es persistente: sus datos siguen en este dispositivo hasta que usted los elimine.',

@@ -51,7 +51,7 @@ export const transferMessages = defineMessages({
     undone: 'Importación deshecha',
     pack: 'Paquete',
     packHelp:
-      'Un solo archivo para preparar otra tableta. Nunca contiene el PIN ni resultados de alumnos.',
+      'Un solo archivo para preparar otra tableta. Nunca contiene el PIN ni resultados de estudiantes.',
     wholeLibrary: 'Toda la biblioteca de fármacos',
     wholeLibraryHint: {
       one: '%{count} entrada, con su área asistencial',
@@ -67,7 +67,7 @@ export const transferMessages = defineMessages({
     backup: 'Copia de seguridad',
     backupHelp: 'Todo lo que hay en este dispositivo, salvo el PIN.',
     backupContents:
-      'La copia contiene la biblioteca de fármacos, los escenarios, los ajustes, el progreso de la práctica y todas las sesiones, con el nombre y los resultados de cada alumno. Guárdela donde guarde los demás expedientes.',
+      'La copia contiene la biblioteca de fármacos, los escenarios, los ajustes, el progreso de la práctica y todas las sesiones, con el nombre y los resultados de cada estudiante. Guárdela donde guarde los demás expedientes.',
     exportBackup: 'Exportar copia',
     restoreBackup: 'Restaurar una copia',
     writing: 'Escribiendo el archivo…',
@@ -77,7 +77,7 @@ export const transferMessages = defineMessages({
       one: 'No se puede leer %{count} registro guardado, así que no está en el archivo.',
       other: 'No se pueden leer %{count} registros guardados, así que no están en el archivo.',
     },
-    showMore: 'Mostrar más (quedan %{count})',
+    showMore: 'Mostrar más (%{count})',
     'fileName.template': 'plantilla-de-biblioteca',
     'fileName.library': 'biblioteca',
     'fileName.pack': 'paquete',

@@ -36,7 +36,7 @@ export const STANDARD_CHECKS: Check[] = [
     id: 'observed-2',
     text: {
       en: 'Compares the order, the label and the pump',
-      es: 'Compara la prescripción, la etiqueta y la bomba',
+      es: 'Compara la orden, la etiqueta y la bomba',
     },
   },
   {
