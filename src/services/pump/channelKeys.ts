@@ -4,7 +4,7 @@ import { MS_PER_MINUTE } from './clock';
 import { hasRunDry } from './line';
 import type { Module } from './module';
 import { forgetProgram } from './moduleActions';
-import { dropDraft } from './openDraft';
+import { askForSyringeSize, dropDraft } from './openDraft';
 import { attachedModules, selectedModule, type PumpState } from './pumpState';
 import type { Refusal } from './refusals';
 import { log, type Turn } from './turn';
@@ -51,6 +51,7 @@ export function resumeWith(turn: Turn, module: Module, key: 'start' | 'restart')
   if (endedBy.length > 0 && !endedBy.includes(key)) {
     return { code: key === 'start' ? 'pressRestart' : 'pressStart' };
   }
+  if (askForSyringeSize(pump, module)) return { code: 'finishStep' };
   resume(turn, module);
   if (infusion) dropUntouchedDraft(pump, module);
 }

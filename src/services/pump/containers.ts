@@ -1,6 +1,5 @@
 import { labelOf, type DrugLabel } from '@/services/clinical/label';
 
-import { goTo } from './draft';
 import type { Container } from './line';
 import { drugMismatch, hookOf, logMismatch, syringeMismatch } from './mismatch';
 import { isRunning, type Module, type Segment } from './module';
@@ -87,13 +86,16 @@ export function hang(turn: Turn, module: Module, hook: Hook, container: Containe
   }
   if (!program) return;
   logMismatch(turn, slot, drugMismatch(pump, module, hook, program.drug));
-  if (isRunning(module)) logMismatch(turn, slot, syringeMismatch(module, module.syringeSizeMl));
+  logMismatch(turn, slot, syringeMismatch(module, module.syringeSizeMl));
 }
 
 /** The pump asks for the size of each syringe that the learner puts in. */
-function askSyringeSize(pump: PumpState, module: Module): void {
+function putIn(turn: Turn, module: Module, hook: Hook, container: Container): void {
+  const { pump } = turn;
+  module.syringeSizeMl = null;
+  hang(turn, module, hook, container);
   if (module.type !== 'syringe') return;
-  if (module.infusion) goTo(openTitration(pump, module, module.infusion.primary), 'syringeSize');
+  if (module.infusion) openTitration(pump, module, module.infusion.primary);
   else if (pump.draft?.slot === module.slot) openProgram(pump, module);
 }
 
@@ -108,14 +110,17 @@ export function hangSpare(turn: Turn, module: Module, hook: Hook, index: number)
   // What comes down stays at hand, so that a wrong choice can be put right.
   if (takenDown?.remaining && !takenDown.followsProgram) bedside.spares.push(takenDown);
   bedside.task = null;
-  hang(turn, module, hook, spare);
-  askSyringeSize(turn.pump, module);
+  putIn(turn, module, hook, spare);
+}
+
+function freshCopy(container: Container): Container {
+  return { ...container, remaining: container.full };
 }
 
 /** Hangs a full container with the same label as the one that hangs. */
 export function refill(turn: Turn, module: Module): void {
   const { primary } = module.line;
-  if (primary) hang(turn, module, 'primary', { ...primary, remaining: primary.full });
+  if (primary) hang(turn, module, 'primary', freshCopy(primary));
 }
 
 /** The learner chooses among the scenario's spares. With none, another of the same is at hand. */
@@ -123,8 +128,7 @@ export function replaceContainer(turn: Turn, module: Module): void {
   const { pump } = turn;
   if (hasSpareFor(pump, module, 'primary')) {
     pump.bedside.task = { kind: 'chooseSpare', slot: module.slot, hook: 'primary' };
-  } else {
-    refill(turn, module);
-    askSyringeSize(pump, module);
+  } else if (module.line.primary) {
+    putIn(turn, module, 'primary', freshCopy(module.line.primary));
   }
 }

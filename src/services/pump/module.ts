@@ -85,7 +85,8 @@ export function activeSegment(infusion: Infusion): Segment {
 /** The rate that the channel shows, and pumps while it runs. */
 export function channelRate(infusion: Infusion): number {
   const { rateMlH } = activeSegment(infusion).program;
-  return infusion.complete ? Math.min(KVO_RATE_ML_H, rateMlH) : rateMlH;
+  const keepsVeinOpen = infusion.complete && infusion.run === 'running';
+  return keepsVeinOpen ? Math.min(KVO_RATE_ML_H, rateMlH) : rateMlH;
 }
 
 export function isRunning(module: Module): module is Module & { infusion: Infusion } {

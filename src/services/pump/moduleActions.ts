@@ -64,6 +64,10 @@ export function detachModule(turn: Turn, module: Module): void {
   log(turn, slot, { code: 'moduleDetached' });
   takeOff(turn, module);
   if (wasRunning) raiseAlarm(turn, slot, 'moduleDetached');
+  // Its alarms went with it, so a near end must be able to sound again.
+  for (const segment of [infusion?.primary, infusion?.secondary]) {
+    if (segment) segment.nearEndWarned = false;
+  }
   if (infusion?.run === 'held') Object.assign(infusion, { run: 'paused', holdUntil: null });
 }
 

@@ -21,11 +21,23 @@ export function openProgram(pump: PumpState, module: Module): void {
   show(pump, draft);
 }
 
+function lacksSyringeSize({ type, syringeSizeMl }: Module): boolean {
+  return type === 'syringe' && syringeSizeMl === null;
+}
+
 export function openTitration(pump: PumpState, module: Module, segment: Segment): Draft {
   const { drug, weightKg, basis } = segment.program;
   const typedField = usualField(drug);
   const opened = newDraft(module, segment.kind, typedField === 'duration' ? 'vtbi' : typedField);
+  if (lacksSyringeSize(module)) goTo(opened, 'syringeSize');
   return show(pump, { ...opened, isTitration: true, drug, weightKg, basis, typedField });
+}
+
+/** A new syringe does not run until its size is confirmed, even if that question was cancelled. */
+export function askForSyringeSize(pump: PumpState, module: Module): boolean {
+  if (!module.infusion || !lacksSyringeSize(module)) return false;
+  openTitration(pump, module, module.infusion.primary);
+  return true;
 }
 
 function show(pump: PumpState, draft: Draft): Draft {

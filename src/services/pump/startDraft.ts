@@ -5,7 +5,7 @@ import { bolusRuleOf, goTo, titratedSegment, type Draft } from './draft';
 import { settingOf } from './draftValues';
 import { hookOf } from './mismatch';
 import { newInfusion, newSegment, type Infusion, type Module, type Segment } from './module';
-import { checkQueue } from './openDraft';
+import { askForSyringeSize, checkQueue } from './openDraft';
 import { newProgram, type Program } from './program';
 import { NOT_AVAILABLE, type Refusal } from './refusals';
 import { log, type Turn } from './turn';
@@ -49,6 +49,7 @@ export function startDraft(turn: Turn, draft: Draft): Refusal | undefined {
   const tooLarge = draft.segment === 'bolus' && checkBolusFits(module, program.vtbiMl);
   if (tooLarge) return tooLarge;
   if (askForSpare(pump, module, hookOf(draft.segment))) return { code: 'hangFirst' };
+  if (!draft.syringeSizeMl && askForSyringeSize(pump, module)) return { code: 'finishStep' };
 
   module.syringeSizeMl = draft.syringeSizeMl;
   module.switchedOff = false;
@@ -92,9 +93,10 @@ function titrate(
 ): void {
   const { kind, program } = segment;
   if (typedVtbiMl === null) segment.remaining = old.remaining;
-  // Only a larger VTBI rearms the near-end warning.
-  if (segment.remaining > old.remaining) endAlarms(turn, module.slot, 'nearEnd', 'complete');
-  else segment.nearEndWarned = old.nearEndWarned;
+  // Only a larger VTBI rearms the near-end warning, which the other bag may have raised too.
+  const other = kind === 'primary' ? infusion.secondary : infusion.primary;
+  if (segment.remaining <= old.remaining) segment.nearEndWarned = old.nearEndWarned;
+  else if (!other?.nearEndWarned) endAlarms(turn, module.slot, 'nearEnd', 'complete');
   infusion[kind] = segment;
   infusion.complete = false;
   if (typedVtbiMl !== null || module.type === 'syringe') followProgram(module, segment, false);

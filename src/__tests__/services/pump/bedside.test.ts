@@ -2,7 +2,7 @@ import { deliveredDose, prescriptionFor } from '@/services/pump/orders';
 import { trueFlow } from '@/services/pump/reading';
 import { roundHalfUp } from '@/utils/ratio';
 
-import { libraryDrug, minutes, playing, running } from '../../support/bedside';
+import { idle, libraryDrug, minutes, playing, running } from '../../support/bedside';
 import { builtInScenario, play } from '../../support/plays';
 
 const start = (id) => playing(builtInScenario(id));
@@ -84,4 +84,41 @@ test('a bag taken down by mistake can be hung again, with what was left in it', 
 
 test('a running syringe cannot be swapped', () => {
   expect(start('syringe-near-end').hangSpare('A').refusal.code).toBe('stopFirst');
+});
+
+test('cancelling the size question does not let a new syringe run at the old size', () => {
+  const bedside = start('syringe-near-end').select('A').press('pause').hangSpare('A');
+  bedside.press('cancel', 'start');
+  expect([bedside.channel('A').state, bedside.display.step]).toEqual(['paused', 'syringeSize']);
+  bedside.press('cancel').select('A').send({ type: 'chooseSyringeSize', sizeMl: 50 });
+  expect(bedside.enter().enter().confirmAndStart().channel('A').state).toBe('running');
+  expect(mismatches(bedside)).toEqual([{ field: 'syringeSize', programmed: 50, actual: 60 }]);
+});
+
+test('another size of syringe that the instructor puts in a paused channel is logged', () => {
+  const bedside = start('syringe-near-end').select('A').press('pause');
+  const [container] = bedside.pump.bedside.spares;
+  bedside.send({ type: 'hang', slot: 'A', hook: 'primary', container });
+  expect(mismatches(bedside)).toEqual([{ field: 'syringeSize', programmed: 50, actual: 60 }]);
+});
+
+test('an empty syringe shows its set rate, and not a KVO that never runs', () => {
+  const bedside = idle().attach('B', 'syringe');
+  bedside.program({ slot: 'B', syringeSizeMl: 10, rate: 60, vtbi: 10 }).wait(minutes(11));
+  expect(bedside.channel('B')).toMatchObject({ alarms: ['syringeEmpty'], rateMlH: 60 });
+});
+
+describe('a near end that nobody has answered', () => {
+  const nearEnd = () => running({ rate: 125, vtbi: 100 }).wait(minutes(44));
+
+  test('sounds again after the module was detached', () => {
+    const bedside = nearEnd().send({ type: 'detach', slot: 'A' }).attach('A').press('restart');
+    expect(bedside.channel('A').alarms).toEqual(['nearEnd']);
+  });
+
+  test('is not ended by a larger VTBI on the secondary', () => {
+    const bedside = nearEnd().soft('secondary').choose(null).enter(100).enter(50).confirmAndStart();
+    bedside.soft('secondary').enter().enter(100).confirmAndStart().accepted();
+    expect(bedside.channel('A').alarms).toEqual(['nearEnd']);
+  });
 });
