@@ -66,3 +66,29 @@ describe('a note in a header', () => {
     expect(await read(`Amount;Volume;${header}`, `1 g;250;${cells}`)).toBe(expected);
   });
 });
+
+describe('a table that says how the infusion is made up', () => {
+  test.each([
+    ['Drug volume (mL);Diluent volume (mL);Final volume (mL)', '4;46;50'],
+    ['Volumen de diluyente;Volumen final', '46;50'],
+    ['Drug volume;Diluent volume', '4;46'],
+  ])('%s gives the whole volume', async (header, cells) => {
+    const entry = await read(`Amount;${header};Dose unit;Soft max`, `4 mg;${cells};mg/h;1`);
+    expect(entry).toBe('4 mg/50 | mg/h | -/-/1/-');
+  });
+
+  test.each(['Concentración;Dilución', 'Strength;Final concentration'])(
+    '%s is asked about, so the ampoule is not taken for the bag',
+    async (header) => {
+      const table = lines(
+        `Drug;${header};Dose unit;Soft max`,
+        'Testamine;4 mg/4 mL;8 mg/250 mL;mg/h;1',
+      );
+      const { outcome, layouts } = await previewOf(table);
+      expect(outcome).toBeNull();
+      const columns = { [layouts[0].key]: { 1: null, 2: 'concentration' } };
+      const { drugs } = await previewOf(table, { columns });
+      expect(drugs).toMatchObject([{ concentrationAmount: 8, diluentMl: 250 }]);
+    },
+  );
+});

@@ -130,12 +130,21 @@ function agrees(content: Content, main: Content, volumeMl: number): boolean {
   return Math.abs(roundSignificant(stated, 6) / amountIn(volumeMl, main) - 1) <= ROUNDING_TOLERANCE;
 }
 
+/** A table that gives the drug's own volume beside the diluent's means the two together. */
+function drugVolumeBeside(diluent: Column, source: RowSource): number {
+  const column = source.taken.drugVolume;
+  if (!column || !readHeader(diluent.header).concepts.has('diluent')) return 0;
+  const quantity = quantityAt(source, 'drugVolume');
+  return quantity?.value ? millilitres(quantity, column) : 0;
+}
+
 function diluentAt(source: RowSource): number | null {
   const column = source.taken.diluent;
   const quantity = quantityAt(source, 'diluent');
   if (!column || !quantity) return null;
   const unit = agreedUnit(quantity.unit, unitAt(source, 'diluentUnit'), column);
-  return millilitres({ value: quantity.value, unit }, column);
+  const diluentMl = millilitres({ value: quantity.value, unit }, column);
+  return withoutNoise(diluentMl + drugVolumeBeside(column, source));
 }
 
 export function readBag(source: RowSource): Bag {

@@ -25,6 +25,7 @@ const HEADERS: Partial<Record<Field, string>> = {
   amountUnit: 'drug amount unit, amount unit, concentration amount unit, drug unit',
   diluent: `total volume, diluent volume, volume, concentration volume, diluent amount, diluent,
     concentration diluent`,
+  drugVolume: 'drug volume',
   diluentUnit: 'diluent volume unit, volume unit, total volume unit, diluent unit',
   concentration: 'concentration, drug concentration, amount volume, amount diluent',
   concentrationUnit: 'concentration unit',

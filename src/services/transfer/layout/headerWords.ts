@@ -55,6 +55,7 @@ const PHRASES: [RegExp, string][] = [
   [/\bunidad (asistencial|clinica|de (cuidados|hospitalizacion|enfermeria))\b/, 'area'],
   [/\bprincipio activo\b|\bactive ingredient\b/, 'generic'],
   [/\bclinical use\b|\buso clinico\b/, 'therapy'],
+  [/\bfinal vol(ume)?\b|\bvol(umen)? final\b/, 'total volume'],
   [/^(infusion|perfusion)$/, 'name'],
   [/\b(lhl|hll|hardmin|lai|lia|ldi)\b/, 'hard min'],
   [/\b(lsl|sll|softmin|lbi)\b/, 'soft min'],

@@ -1,17 +1,14 @@
 import { foldText } from '@/utils/bilingual';
 
 import { readUnit, type Unit } from '../entries/readUnit';
-import { cellText, type Cell } from '../sheets/sheet';
+import type { Cell } from '../sheets/sheet';
 import type { Column, Field, Layout, TakenColumns, UnclearColumn } from './fields';
 import { headerMeaning, namesLimit } from './headerMeaning';
 import { isHeaderText, readHeader, type Concept } from './headerWords';
 import { matchLimits } from './matchLimits';
+import { namedFields, textsBelow } from './namedFields';
 
 const OTHER_DOSES: Concept[] = ['bolus', 'loading', 'foreign'];
-
-function textsBelow(index: number, sample: Cell[][]): string[] {
-  return sample.map((cells) => cellText(cells[index])).filter(Boolean);
-}
 
 function isUnitColumn(header: string | undefined, texts: string[]): boolean {
   return (
@@ -48,21 +45,6 @@ function toColumns(written: string[], sample: Cell[][]): Column[] {
     const [unitIndex = null] = serving.find(([at]) => at === index + 1) ?? serving[0] ?? [];
     return { index, header, headerUnit: readHeader(header).unit, unitIndex };
   });
-}
-
-function namedFields(columns: Column[], sample: Cell[][]): TakenColumns {
-  const taken: TakenColumns = {};
-  const ranks: Partial<Record<Field, number>> = {};
-  for (const column of columns) {
-    const meaning = headerMeaning(column.header);
-    if (meaning.kind !== 'field' || meaning.rank >= (ranks[meaning.field] ?? Infinity)) continue;
-    // "Diluent" may name the fluid, such as D5W, and not give its volume.
-    const texts = meaning.field === 'diluent' ? textsBelow(column.index, sample) : [];
-    if (texts.length > 0 && texts.every((text) => /^[a-z]|^[\d.,\s]+%/i.test(text))) continue;
-    taken[meaning.field] = column;
-    ranks[meaning.field] = meaning.rank;
-  }
-  return taken;
 }
 
 /** What a column headed only "Unit" holds shows in its cells. It can even be the ward. */
@@ -107,12 +89,13 @@ function possibleAmounts(columns: Column[], taken: TakenColumns): UnclearColumn[
 export function matchColumns(headers: string[], sample: Cell[][]): Layout {
   const columns = toColumns(headers, sample);
   const limits = matchLimits(columns, sample);
-  const taken = withUnitColumns(namedFields(columns, sample), columns, sample);
+  const named = namedFields(columns, sample);
+  const taken = withUnitColumns(named.taken, columns, sample);
   return {
     key: layoutKey(headers),
     columns,
     taken: { ...taken, ...limits.taken },
-    unclear: [...possibleAmounts(columns, taken), ...limits.unclear],
+    unclear: [...named.unclear, ...possibleAmounts(columns, taken), ...limits.unclear],
   };
 }
 
