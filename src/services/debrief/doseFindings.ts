@@ -15,7 +15,7 @@ import { totalMs, type ChannelState } from './stretches';
 import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
 
 /** Nobody carries out an order at once. Up to this long, the old rate is no finding. */
-const TIME_TO_FOLLOW_MS = 5 * MS_PER_MINUTE;
+export const TIME_TO_FOLLOW_MS = 5 * MS_PER_MINUTE;
 
 /** The phases in which what ran before a new order simply went on. */
 export function phasesAtOldRate({ phases, atMs }: Course): Phase[] {

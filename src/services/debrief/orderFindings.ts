@@ -2,7 +2,7 @@ import { roundDose } from '@/services/clinical/dose';
 
 import type { CheckResult } from './checkResult';
 import { isGivenInFull, type Course, type Phase } from './courses';
-import { doseFindings, phasesAtOldRate } from './doseFindings';
+import { doseFindings, phasesAtOldRate, TIME_TO_FOLLOW_MS } from './doseFindings';
 import { isDeclined, isOrderedStop } from './expectations';
 import type { Finding, FindingDetail, Severity } from './finding';
 import { believedSegment, HIGHEST_SHARE, roundShare } from './flow';
@@ -55,12 +55,15 @@ function praise(run: Run, course: Course, firstRight: Phase): Finding {
   return about(course, 'good', { code: 'ranAsOrdered', prescription });
 }
 
-/** A start that was right in dose but early, late or mislabelled earns no praise. */
-function failsSetCheck({ prescription }: Course, checks: readonly CheckResult[]): boolean {
-  return checks.some(
-    ({ check, verdict }) =>
-      check.kind === 'set' && verdict === 'notMet' && prescription.slots.includes(check.slot),
-  );
+/** A dose that was right but early, late, mislabelled, of the wrong volume or without its hold. */
+function failsItsCheck({ prescription, atMs }: Course, checks: readonly CheckResult[]): boolean {
+  return checks.some(({ check, verdict }) => {
+    const isOnChannel = 'slot' in check && prescription.slots.some((slot) => slot === check.slot);
+    if (verdict !== 'notMet' || !isOnChannel) return false;
+    if (check.kind === 'volume') return check.source === prescription.segment;
+    if (check.kind === 'action') return check.action === 'holdStarted' && atMs > 0;
+    return check.kind === 'set';
+  });
 }
 
 /** A primary that waits behind a bolus, a secondary or a hold that is going as ordered. */
@@ -69,7 +72,7 @@ function awaitsItsTurn(run: Run, course: Course, checks: readonly CheckResult[])
   return (course.phases.at(-1)?.channels ?? []).some((channel) => {
     const { reading } = channel;
     if (believedSegment(reading) !== 'primary') return true;
-    return reading.run === 'held' && isOrderedStop(run, channel) && !failsSetCheck(course, checks);
+    return reading.run === 'held' && isOrderedStop(run, channel) && !failsItsCheck(course, checks);
   });
 }
 
@@ -87,9 +90,10 @@ function courseFindings(run: Run, course: Course, checks: readonly CheckResult[]
   if (deviations.length > 0) return deviations;
   if (firstRight) {
     const isLearners = firstRight.carriers.some(({ by }) => by === 'learner');
-    return isLearners && !failsSetCheck(course, checks) ? [praise(run, course, firstRight)] : [];
+    return isLearners && !failsItsCheck(course, checks) ? [praise(run, course, firstRight)] : [];
   }
-  if (!course.inForceAtEnd || isDeclined(run, course)) return [];
+  const wasMissed = totalMs(phases) > TIME_TO_FOLLOW_MS && failsItsCheck(course, checks);
+  if (!(course.inForceAtEnd || wasMissed) || isDeclined(run, course)) return [];
   if (awaitsItsTurn(run, course, checks)) return [];
   const severity = run.ending === 'completed' ? 'error' : 'note';
   return [about(course, severity, { code: 'notStarted', prescription })];

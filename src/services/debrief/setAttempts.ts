@@ -39,6 +39,12 @@ function isWeight({ patient }: Run, wanted: number, { weightKg }: Program): bool
   return patient?.weightKg === wanted ? isRightWeight(weightKg, patient) : weightKg === wanted;
 }
 
+/** A primary that is set during a bolus is set, though it has to wait for the bolus to end. */
+function isRunning({ segment, asOrdered }: SetCheck, reading: ChannelReading): boolean {
+  const waits = segment === 'primary' && reading.segment === 'bolus' && !asOrdered;
+  return reading.run === 'running' && (reading.segment === segment || waits);
+}
+
 function differences(
   run: Run,
   check: SetCheck,
@@ -46,7 +52,7 @@ function differences(
   vtbiMl: number,
 ): Difference[] | null {
   const program = reading.programs[check.segment];
-  if (!program || reading.run !== 'running' || reading.segment !== check.segment) return null;
+  if (!program || !isRunning(check, reading)) return null;
   const { drugId, rateMlH, doseValue, weightKg, syringeSizeMl } = check;
   const wrong: Difference[] = reading.mismatches.map((mismatch) => ({
     field: 'mismatch',

@@ -74,6 +74,12 @@ describe('an instructor in a hurry', () => {
     expect(outcome(skipped().titrate('A', 15)).unmet).toEqual({ 'nothing-in-hold': 'notMet' });
   });
 
+  test('a dose that is set behind a bolus which Next left running is set', () => {
+    const bedside = startHeparin(start('heparin-nomogram')).wait(seconds(5)).send(NEXT).send(NEXT);
+    afterStep(bedside.soft('hold').enter(60), 4).wait(minutes(1)).titrate('A', 15);
+    expect(outcome(bedside)).toEqual({ unmet: { 'bolus-given': 'notReached' }, faults: [] });
+  });
+
   test.each(['pressor-occlusion', 'wrong-weight', 'septic-shock', 'door-open'])(
     'skipping through %s fails no check',
     (id) => {
@@ -121,6 +127,22 @@ describe('wrong in a way that looks right', () => {
       'reduced-rate': 'notMet',
       'as-ordered': 'notMet',
     });
+  });
+
+  test('a dose that skips its hold, or a bolus that is too large, earns no praise', () => {
+    const bedside = startHeparin(start('heparin-nomogram')).wait(seconds(20)).soft('stopBolus');
+    afterStep(bedside.soft('bolus').enter(80).enter().confirmAndStart(), 2).titrate('A', 15);
+    const praised = pageOf(toTheEnd(bedside).events).findings.filter((f) => f.severity === 'good');
+    expect(praised.map(({ sentence }) => sentence)).toEqual([
+      'Heparin 18 units/kg/h was started as ordered.',
+    ]);
+  });
+
+  test('an order that never ran is a finding, though the next one was followed', () => {
+    const bedside = afterStep(start('normal-infusion'), 2).program(saline(75));
+    expect(outcome(bedside).faults).toEqual([
+      'Sodium chloride 0.9% 1,000 mL over 8 h was ordered and never ran.',
+    ]);
   });
 
   test('the right rate under the wrong weight is not put right', () => {

@@ -90,7 +90,7 @@ test('a code keeps its orders from one release to the next', () => {
     'Alprostadil: 0.01 mcg/kg/min | Newborn, 2.5 kg · 20 mL syringe: 100 mcg/20 mL | 10 ng/kg/min · 0.3 mL/h',
     'niCARdipine: 5 mg/h | Adult, 88 kg · Bag: 20 mg/200 mL | 5 mg/h · 50 mL/h',
     'Vancomycin, secondary: 1 g over 5 min | Adult, 65 kg · Bag: 1 g/200 mL | Question this order',
-    'Oxytocin: 12.5 units/h | Adult, 73 kg · Bag: 30 units/500 mL | The error: the pump had another dose than the order.',
+    'Oxytocin: 12.5 units/h | Adult, 73 kg · Bag: 30 units/500 mL | The error: the pump had a different dose from the order.',
     'Amiodarone: increase by 0.5 mg/min | Adult, 107 kg · Bag: 360 mg/200 mL · Was at 0.5 mg/min | 1 mg/min · 33.33 mL/h',
     'Norepinephrine: 0.02 mcg/kg/min | Adult, 92 kg · 50 mL syringe: 3.2 mg/50 mL | 0.02 mcg/kg/min · 1.73 mL/h',
     'Dextrose 5%-saline 0.45%-KCl: 750 mL over 12 h | Adult, 55 kg · Bag: 20 mEq/1,000 mL | 62.5 mL/h · VTBI 750 mL',
