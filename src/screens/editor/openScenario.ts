@@ -1,5 +1,5 @@
 import type { Drug } from '@/services/clinical/drugSchema';
-import type { SavedScenarios } from '@/services/runtime/data/savedScenarios';
+import { draftKey, type SavedScenarios } from '@/services/runtime/data/savedScenarios';
 import { defaultCareAreaOf } from '@/services/runtime/live/careAreaFollower';
 import type { Runtime } from '@/services/runtime/runtime';
 import {
@@ -7,8 +7,6 @@ import {
   scenarioDraftSchema,
   type ScenarioDraft,
 } from '@/services/scenario/authoring/scenarioDraft';
-
-import { draftKey } from './storedDraft';
 
 export interface OpenedScenario {
   status: 'found';

@@ -8,11 +8,6 @@ import type { EditorStore } from './editorContext';
 /** A write for each key would slow typing. */
 const WRITE_DELAY_MS = 300;
 
-/** Each scenario has its own draft, so that opening one never costs the work on another. */
-export function draftKey(scenarioId: string | undefined): string {
-  return scenarioId ? `scenarioDraft:${scenarioId}` : 'newScenarioDraft';
-}
-
 type StopStoring = (lastChanges: 'keep' | 'drop') => void;
 
 function keepStoring(store: EditorStore, key: string, runtime: Runtime): StopStoring {
@@ -48,7 +43,6 @@ export function useStoredDraft(store: EditorStore, key: string): () => Promise<u
   useEffect(() => {
     const stopStoring = keepStoring(store, key, runtime);
     stop.current = stopStoring;
-    // A browser's own Back button closes the form without a question.
     return () => stopStoring('keep');
   }, [store, key, runtime]);
 

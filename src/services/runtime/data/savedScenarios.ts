@@ -24,6 +24,11 @@ const summarySchema = scenarioShape.pick({
   objective: true,
 });
 
+/** Each scenario has its own draft, so that opening one never costs the work on another. */
+export function draftKey(scenarioId: string | undefined): string {
+  return scenarioId ? `scenarioDraft:${scenarioId}` : 'newScenarioDraft';
+}
+
 /** The instructor's own scenarios, last changed first. The built-in ones are never stored. */
 export interface SavedScenarios {
   list(page?: Page): Promise<Listing<ScenarioSummary>>;
@@ -46,6 +51,6 @@ export function createSavedScenarios({ repository, commit }: Storage): SavedScen
     pages: () => pagesOf(SCENARIO_PAGE, listWhole),
     get: async (id) => parseRecord(await (await repository).getScenario(id), scenarioSchema),
     save: (scenario) => commit({ scenarios: [scenario] }),
-    remove: (id) => commit({ deleteScenarios: [id] }),
+    remove: (id) => commit({ deleteScenarios: [id], deleteDocuments: [draftKey(id)] }),
   };
 }
