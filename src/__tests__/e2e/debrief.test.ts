@@ -58,7 +58,8 @@ test.each([
   await doubleText(page);
   expect(await faults()).toEqual([]);
 
-  await page.goBack();
+  // On a tablet the debrief stands beside the list.
+  if (size === 'smallPhone') await page.goBack();
   await page.getByTestId('session-row').waitFor();
   expect(await faults()).toEqual([]);
   await page.getByTestId('history').getByRole('radio').last().tap();

@@ -1,5 +1,5 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,6 +21,7 @@ import type { DebriefedSession } from './useDebrief';
 interface DebriefReportProps extends DebriefedSession {
   isLive: boolean;
   onRefresh: () => void;
+  action?: ReactNode;
 }
 
 export function DebriefReport({
@@ -29,6 +30,7 @@ export function DebriefReport({
   unreadableEvents,
   isLive,
   onRefresh,
+  action,
 }: DebriefReportProps): ReactElement {
   const t = useTranslator(debriefMessages);
   const locale = useLocale();
@@ -38,7 +40,12 @@ export function DebriefReport({
   );
   const goesOn = isLive && debrief.ending === 'open';
   const heading = (
-    <SessionHeading session={session} page={page} onRefresh={goesOn ? onRefresh : undefined} />
+    <SessionHeading
+      session={session}
+      page={page}
+      action={action}
+      onRefresh={goesOn ? onRefresh : undefined}
+    />
   );
 
   if (page.isEmpty) {
@@ -82,7 +89,7 @@ export function DebriefReport({
           </Card>
         </Section>
       )}
-      <TalkingPoints page={page} />
+      <TalkingPoints {...page} />
     </>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/components/theme';
@@ -22,11 +22,17 @@ import type { DebriefPage } from '@/services/reports/debriefPage';
 interface SessionHeadingProps {
   session: Session;
   page: DebriefPage;
+  action?: ReactNode;
   /** For a session that is still going on. */
   onRefresh: (() => void) | undefined;
 }
 
-export function SessionHeading({ session, page, onRefresh }: SessionHeadingProps): ReactElement {
+export function SessionHeading({
+  session,
+  page,
+  action,
+  onRefresh,
+}: SessionHeadingProps): ReactElement {
   const t = useTranslator(debriefMessages);
   const locale = useLocale();
   const fileName = `${t('fileName')}-${useFormat().isoDate(session.startedAt)}.pdf`;
@@ -42,6 +48,7 @@ export function SessionHeading({ session, page, onRefresh }: SessionHeadingProps
         <Text tone="quiet">{page.byline}</Text>
       </View>
       <Row>
+        {action}
         <Button
           icon={Pencil}
           label={historyText(session.label ? 'rename' : 'label')}

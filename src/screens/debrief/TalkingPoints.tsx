@@ -10,9 +10,14 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { debriefMessages } from '@/services/i18n/messages/debrief';
 import type { DebriefPage } from '@/services/reports/debriefPage';
 
-export function TalkingPoints({ page }: { page: DebriefPage }): ReactElement | null {
+type TalkingPointsProps = Pick<DebriefPage, 'objective' | 'questions' | 'keyPoint'>;
+
+export function TalkingPoints({
+  objective,
+  questions,
+  keyPoint,
+}: TalkingPointsProps): ReactElement | null {
   const t = useTranslator(debriefMessages);
-  const { objective, questions, keyPoint } = page;
   if (!objective && !keyPoint && questions.length === 0) return null;
   return (
     <Section title={t('talk')}>

@@ -13,7 +13,7 @@ export interface DebriefedSession {
   unreadableEvents: number;
 }
 
-interface DebriefReading {
+export interface DebriefReading {
   status: 'loading' | 'ready' | 'failed';
   /** Null where no such session is recorded. */
   value: DebriefedSession | null | undefined;

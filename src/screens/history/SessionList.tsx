@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { READING_WIDTH, space } from '@/components/theme';
+import { colors, READING_WIDTH, space } from '@/components/theme';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
@@ -25,9 +25,17 @@ interface SessionListProps {
   controls: ReactNode;
   /** Shown in place of the rows. The controls stay mounted, and so keep the keyboard's focus. */
   instead: ReactNode;
+  chosenId: string | null;
+  onOpen: (sessionId: string) => void;
 }
 
-export function SessionList({ range, controls, instead }: SessionListProps): ReactElement {
+export function SessionList({
+  range,
+  controls,
+  instead,
+  chosenId,
+  onOpen,
+}: SessionListProps): ReactElement {
   const t = useTranslator(historyMessages);
   const format = useFormat();
   const history = useHistory();
@@ -73,6 +81,7 @@ export function SessionList({ range, controls, instead }: SessionListProps): Rea
         keyExtractor={({ id }) => id}
         initialNumToRender={14}
         onEndReached={instead ? undefined : loadMore}
+        style={styles.list}
         contentContainerStyle={styles.column}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -90,7 +99,12 @@ export function SessionList({ range, controls, instead }: SessionListProps): Rea
                   {format.date(item.startedAt)}
                 </Text>
               )}
-              <SessionRow session={item} onRename={setRenaming} />
+              <SessionRow
+                session={item}
+                selected={item.id === chosenId}
+                onOpen={onOpen}
+                onRename={setRenaming}
+              />
             </>
           );
         }}
@@ -101,6 +115,7 @@ export function SessionList({ range, controls, instead }: SessionListProps): Rea
 }
 
 const styles = StyleSheet.create({
+  list: { backgroundColor: colors.page },
   column: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center', paddingBottom: space.xxl },
   header: { gap: space.md, padding: space.lg, paddingBottom: 0 },
   erase: { alignSelf: 'flex-end' },

@@ -19,11 +19,15 @@ import { useDeleting } from './useDeleting';
 
 interface SessionRowProps {
   session: Session;
+  selected: boolean;
+  onOpen: (sessionId: string) => void;
   onRename: (session: Session) => void;
 }
 
 export const SessionRow = memo(function SessionRow({
   session,
+  selected,
+  onOpen,
   onRename,
 }: SessionRowProps): ReactElement {
   const t = useTranslator(historyMessages);
@@ -36,23 +40,19 @@ export const SessionRow = memo(function SessionRow({
   const title = scenarioName ? format.text(scenarioName) : debriefText('noScenario');
   const name = `${title} (${[label, format.dateTime(startedAt)].filter(Boolean).join(', ')})`;
   const about = (action: string): string => t('onSession', { action, session: name });
-  const open = (pathname: '/debrief' | '/log'): void =>
-    router.push({ pathname, params: { session: id } });
+  const openLog = (): void => router.push({ pathname: '/log', params: { session: id } });
 
   return (
     <ListRow
       title={title}
       subtitle={joinFacts([format.time(startedAt), label])}
-      onPress={() => open('/debrief')}
+      selected={selected}
+      onPress={() => onOpen(id)}
       testID="session-row"
       actions={
         <>
           <IconButton icon={Pencil} label={about(t('rename'))} onPress={() => onRename(session)} />
-          <IconButton
-            icon={ScrollText}
-            label={about(debriefText('openLog'))}
-            onPress={() => open('/log')}
-          />
+          <IconButton icon={ScrollText} label={about(debriefText('openLog'))} onPress={openLog} />
           <IconButton
             icon={Trash}
             tone="danger"

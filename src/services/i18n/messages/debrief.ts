@@ -87,7 +87,6 @@ export const debriefMessages = defineMessages({
     instructor: 'Instructor',
     learner: 'Learner',
 
-    runAgain: 'Run again',
     openLog: 'Event log',
     refresh: 'Update',
     fileName: 'infudojo-debrief',
@@ -185,7 +184,6 @@ export const debriefMessages = defineMessages({
     instructor: 'Instructor',
     learner: 'Estudiante',
 
-    runAgain: 'Repetir',
     openLog: 'Registro de eventos',
     refresh: 'Actualizar',
     fileName: 'infudojo-debriefing',
