@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { FieldRow } from '@/components/form/FieldRow';
 import { NumberField } from '@/components/form/NumberField';
 import { Card } from '@/components/ui/Card';
 import { drugSchema, type Drug } from '@/services/clinical/drugSchema';
@@ -88,12 +89,14 @@ export function DrugForm({
       lead={
         <Card>
           <FormName name="name" label={t('name')} hint={t('nameHint')} />
-          <FormSelect
-            name="careAreaId"
-            label={listText('careArea')}
-            options={careAreas.map(({ id, name }) => ({ value: id, label: format.text(name) }))}
-          />
-          <FormName name="labelName" label={t('labelName')} hint={t('labelNameHint')} optional />
+          <FieldRow minWidth={280}>
+            <FormSelect
+              name="careAreaId"
+              label={listText('careArea')}
+              options={careAreas.map(({ id, name }) => ({ value: id, label: format.text(name) }))}
+            />
+            <FormName name="labelName" label={t('labelName')} hint={t('labelNameHint')} optional />
+          </FieldRow>
         </Card>
       }
     >
