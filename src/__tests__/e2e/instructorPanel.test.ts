@@ -74,6 +74,9 @@ test('the runner steps forward and back, stops, and runs again', async () => {
   await tap(page, 'scenario-previous');
   expect(await channel(panel, 'A').innerText()).toContain('Infusing');
   await tap(page, 'scenario-stop');
+  await tapLabel(panel, 'Open the debrief');
+  await page.getByTestId('finding').first().waitFor();
+  await tapLabel(page, 'Back');
   await tapLabel(panel, 'Run again');
   await panel.waitFor({ state: 'detached' });
   expect(await (await openPanel(page)).innerText()).toMatch(/Next step in 0:\d\d/);

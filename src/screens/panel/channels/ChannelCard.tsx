@@ -20,6 +20,7 @@ import { HiddenFaults } from './HiddenFaults';
 
 interface ChannelCardProps {
   slot: Slot;
+  keysAcross: number;
   onAction: (action: LiveAction) => void;
   style: StyleProp<ViewStyle>;
 }
@@ -41,7 +42,7 @@ function AttachButtons({ slot }: { slot: Slot }): ReactElement[] {
 }
 
 /** What comes and goes is below the keys, so that a key does not move from under a finger. */
-export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactElement {
+export function ChannelCard({ slot, keysAcross, onAction, style }: ChannelCardProps): ReactElement {
   const term = useTranslator(clinicalMessages);
   const isAttached = usePump((pump) => pump.modules[slot].attached);
   return (
@@ -50,7 +51,7 @@ export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactE
       {isAttached ? (
         <>
           <ChannelTruth slot={slot} />
-          <ChannelKeys slot={slot} onAction={onAction} />
+          <ChannelKeys slot={slot} keysAcross={keysAcross} onAction={onAction} />
         </>
       ) : (
         <Row>
@@ -65,5 +66,5 @@ export function ChannelCard({ slot, onAction, style }: ChannelCardProps): ReactE
 
 const styles = StyleSheet.create({
   attach: { flexGrow: 1, paddingHorizontal: 2, paddingVertical: 2 },
-  card: { gap: 6, padding: 6 },
+  card: { gap: 3, padding: 6 },
 });

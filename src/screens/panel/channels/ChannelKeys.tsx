@@ -21,9 +21,13 @@ import { useCommand } from '../useCommand';
 
 /** A label breaks here, so that its key is as wide as its longer line at any text size. */
 const LAST_SPACE = / (?=\S+$)/;
+/** A little short of 100, so that no rounding pushes a row's last key down. */
+const WHOLE_ROW_PCT = 99.9;
 
 interface ChannelKeysProps {
   slot: Slot;
+  /** Fewer stand in a row where larger text needs the room. */
+  keysAcross: number;
   onAction: (action: LiveAction) => void;
 }
 
@@ -41,12 +45,11 @@ function AlarmKey({ slot, kind }: { slot: Slot; kind: InjectableAlarm }): ReactE
       lit={isActive ? toneOfAlarm(kind) : undefined}
       onPress={() => send({ type: 'injectAlarm', slot, kind, site: null })}
       testID={`inject-${slot}-${kind}`}
-      style={styles.alarm}
     />
   );
 }
 
-export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement {
+export function ChannelKeys({ slot, keysAcross, onAction }: ChannelKeysProps): ReactElement {
   const t = useTranslator(panelMessages);
   const send = useCommand();
   const tools = [
@@ -60,9 +63,11 @@ export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement 
       <Text variant="small" tone="quiet" style={styles.caption}>
         {t('injectAlarm')}
       </Text>
-      <View style={styles.keys}>
+      <View style={styles.grid}>
         {INJECTABLE_ALARMS.map((kind) => (
-          <AlarmKey key={kind} slot={slot} kind={kind} />
+          <View key={kind} style={[styles.cell, { minWidth: `${WHOLE_ROW_PCT / keysAcross}%` }]}>
+            <AlarmKey slot={slot} kind={kind} />
+          </View>
         ))}
       </View>
       <View style={styles.keys}>
@@ -82,6 +87,7 @@ export function ChannelKeys({ slot, onAction }: ChannelKeysProps): ReactElement 
 
 const styles = StyleSheet.create({
   caption: { paddingTop: space.xs, paddingLeft: 2, borderTopColor: colors.line, borderTopWidth: 1 },
-  alarm: { minWidth: 75 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -2 },
+  cell: { maxWidth: '100%', padding: 2 },
   keys: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

@@ -1,4 +1,4 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useRouter } from 'expo-router';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -6,17 +6,33 @@ import { StyleSheet } from 'react-native';
 import { space } from '@/components/theme';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { useRunScenario } from '@/screens/scenarios/useRunScenario';
+import { useRunAgain } from '@/screens/debrief/useRunAgain';
 import { useTranslator } from '@/services/i18n/hooks';
 import { runnerMessages } from '@/services/i18n/messages/runner';
 import { canRewind, isUnderWay, nextStep, type ScenarioRun } from '@/services/scenario/runner';
 
 import { useCommand } from '../useCommand';
 
+function AfterTheEnd({ run }: { run: ScenarioRun }): ReactElement {
+  const t = useTranslator(runnerMessages);
+  const router = useRouter();
+  const runAgain = useRunAgain(run.scenario);
+  return (
+    <Row>
+      <Button
+        variant="primary"
+        label={t('openDebrief')}
+        onPress={() => router.navigate('/debrief')}
+        style={styles.button}
+      />
+      {runAgain && <Button {...runAgain} style={styles.button} />}
+    </Row>
+  );
+}
+
 export function RunnerButtons({ run }: { run: ScenarioRun }): ReactElement {
   const t = useTranslator(runnerMessages);
   const send = useCommand();
-  const runScenario = useRunScenario();
   return (
     <>
       <Row>
@@ -44,14 +60,7 @@ export function RunnerButtons({ run }: { run: ScenarioRun }): ReactElement {
           style={styles.button}
         />
       </Row>
-      {!isUnderWay(run) && (
-        <Button
-          variant="primary"
-          icon={RotateCcw}
-          label={t('runAgain')}
-          onPress={() => runScenario(run.scenario)}
-        />
-      )}
+      {!isUnderWay(run) && <AfterTheEnd run={run} />}
     </>
   );
 }
