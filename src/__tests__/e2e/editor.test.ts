@@ -61,7 +61,8 @@ test('a custom scenario is saved, run and stepped, and is still listed after a r
   const page = await newScenarioWithSteps(['0', '30']);
   await pick(stepRow(page, 2), 'Event', 'Air in line');
   await tapLabel(page, 'Save');
-  await tapLabel(page, 'Run: Air drill');
+  await page.getByText('Step 2 · at 0:30').waitFor();
+  await tapLabel(page, 'Run');
 
   const panel = await openPanel(page);
   await panel.getByText('Step 1 of 2').waitFor();

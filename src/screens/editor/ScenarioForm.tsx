@@ -9,6 +9,7 @@ import { PageScroll } from '@/components/page/PageScroll';
 import { useLeaveGuard } from '@/components/page/useLeaveGuard';
 import { colors, space } from '@/components/theme';
 import { Banner } from '@/components/ui/Banner';
+import { chooseScenario } from '@/screens/scenarios/chosenScenario';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { editorMessages } from '@/services/i18n/messages/editor';
@@ -79,6 +80,7 @@ export function ScenarioForm({ title, opened, onReopen }: ScenarioFormProps): Re
     if (!(await save())) return;
     void dropDraft();
     showNotice(common('saved'), { tone: 'success' });
+    chooseScenario({ id: editor.store.getState().draft.id, builtIn: false });
     guard.allowLeaving();
     back();
   }

@@ -13,21 +13,30 @@ import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
 
+import { chooseScenario } from './chosenScenario';
 import type { ListedScenario, ScenarioActions } from './useScenarioActions';
 
+const BUILT_IN_ACTIONS = [{ action: 'duplicate', icon: Copy, tone: 'info' }] as const;
 const OWN_ACTIONS = [
   { action: 'delete', icon: Trash, tone: 'danger' },
   { action: 'edit', icon: Pencil, tone: 'info' },
+  ...BUILT_IN_ACTIONS,
 ] as const;
 
 interface ScenarioRowProps {
   scenario: ListedScenario;
   /** Counts from 1. */
   position: number;
+  selected: boolean;
   actions: ScenarioActions;
 }
 
-export function ScenarioRow({ scenario, position, actions }: ScenarioRowProps): ReactElement {
+export function ScenarioRow({
+  scenario,
+  position,
+  selected,
+  actions,
+}: ScenarioRowProps): ReactElement {
   const t = useTranslator(scenarioListMessages);
   const common = useTranslator(commonMessages);
   const format = useFormat();
@@ -36,22 +45,14 @@ export function ScenarioRow({ scenario, position, actions }: ScenarioRowProps): 
 
   const buttons = (
     <>
-      {!scenario.builtIn &&
-        OWN_ACTIONS.map(({ action, ...look }) => (
-          <IconButton
-            key={action}
-            {...look}
-            label={named(common(action))}
-            onPress={() => actions[action](scenario)}
-          />
-        ))}
-      <Button
-        variant="quiet"
-        icon={Copy}
-        label={common('duplicate')}
-        accessibilityLabel={named(common('duplicate'))}
-        onPress={() => actions.duplicate(scenario)}
-      />
+      {(scenario.builtIn ? BUILT_IN_ACTIONS : OWN_ACTIONS).map(({ action, ...look }) => (
+        <IconButton
+          key={action}
+          {...look}
+          label={named(common(action))}
+          onPress={() => actions[action](scenario)}
+        />
+      ))}
       <Button
         variant="primary"
         icon={Play}
@@ -64,7 +65,13 @@ export function ScenarioRow({ scenario, position, actions }: ScenarioRowProps): 
   );
 
   return (
-    <ListRow title={name} subtitle={format.text(scenario.objective)} actions={buttons}>
+    <ListRow
+      title={name}
+      subtitle={format.text(scenario.objective)}
+      actions={buttons}
+      selected={selected}
+      onPress={() => chooseScenario(scenario)}
+    >
       <Row>
         <Badge label={t(`level.${scenario.level}`)} />
         <Badge label={format.quantity(scenario.lengthMin, 'minutes')} />

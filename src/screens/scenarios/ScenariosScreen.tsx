@@ -1,121 +1,44 @@
 import { useRouter } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Package from 'lucide-react-native/icons/package';
+import ListVideo from 'lucide-react-native/icons/list-video';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { SearchField } from '@/components/form/SearchField';
 import { InstructorPage } from '@/components/page/InstructorPage';
-import { colors, space } from '@/components/theme';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { ListDetail } from '@/components/page/ListDetail';
+import { useWideLayout } from '@/components/page/useWideLayout';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Loading } from '@/components/ui/Loading';
-import { Row } from '@/components/ui/Row';
-import { Section } from '@/components/ui/Section';
 import { useTranslator } from '@/services/i18n/hooks';
-import { commonMessages } from '@/services/i18n/messages/common';
 import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
-import { setWorkMessages } from '@/services/i18n/messages/setWork';
 
-import { ScenarioRow } from './ScenarioRow';
-import { useScenarioActions } from './useScenarioActions';
-import { useScenarioList } from './useScenarioList';
+import { chooseScenario, chosenScenario } from './chosenScenario';
+import { ScenarioList } from './ScenarioList';
+import { ScenarioScript } from './ScenarioScript';
 
-function GroupHeading({ builtIn }: { builtIn: boolean }): ReactElement {
-  const t = useTranslator(scenarioListMessages);
-  return (
-    <View style={styles.heading}>
-      <Section
-        title={t(builtIn ? 'builtIn' : 'saved')}
-        description={builtIn ? t('builtInHint') : undefined}
-      />
-    </View>
-  );
-}
+const closeScript = (): void => chooseScenario(null);
 
 export function ScenariosScreen(): ReactElement {
   const t = useTranslator(scenarioListMessages);
-  const common = useTranslator(commonMessages);
-  const setWork = useTranslator(setWorkMessages);
   const router = useRouter();
-  const actions = useScenarioActions();
-  const [query, setQuery] = useState('');
-  const { items, unreadable, status, retry, loadMore } = useScenarioList(query);
+  const isWide = useWideLayout();
+  const chosen = useStore(chosenScenario);
+  useEffect(() => closeScript, []);
+
   const create = { label: t('newScenario'), icon: Plus, onPress: () => router.navigate('/editor') };
-
-  const header = (
-    <View style={styles.header}>
-      <Row>
-        <SearchField label={t('search')} value={query} onChange={setQuery} style={styles.search} />
-        <Button icon={Package} label={t('packs')} onPress={() => router.navigate('/transfer')} />
-        <Button
-          icon={ListChecks}
-          label={setWork('title')}
-          onPress={() => router.navigate('/set-work')}
-        />
-      </Row>
-      {status === 'failed' && (
-        <Banner
-          tone="danger"
-          message={t('loadFailed')}
-          action={{ label: common('tryAgain'), onPress: retry }}
-        />
-      )}
-      {unreadable.length > 0 && (
-        <Banner tone="caution" message={t('unreadable', { count: unreadable.length })} />
-      )}
-    </View>
-  );
-
-  function footer(): ReactElement | null {
-    if (status !== 'ready') return status === 'loading' ? <Loading /> : null;
-    if (query.trim()) return items.length === 0 ? <EmptyState title={t('noMatches')} /> : null;
-    if (items.some(({ builtIn }) => !builtIn)) return null;
-    return (
-      <>
-        <GroupHeading builtIn={false} />
-        <EmptyState title={t('noneSaved')} action={{ ...create, label: t('createFirst') }} />
-      </>
-    );
-  }
-
+  const coversList = chosen !== null && !isWide;
   return (
-    <InstructorPage title={t('title')} action={create} scroll={false}>
-      <FlatList
-        data={items}
-        keyExtractor={({ builtIn, id }) => `${builtIn} ${id}`}
-        renderItem={({ item, index }) => (
-          <>
-            {item.builtIn !== items[index - 1]?.builtIn && <GroupHeading builtIn={item.builtIn} />}
-            <ScenarioRow scenario={item} position={index + 1} actions={actions} />
-          </>
-        )}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer()}
-        initialNumToRender={16}
-        onEndReached={loadMore}
-        keyboardShouldPersistTaps="handled"
-        aria-busy={status === 'loading'}
-        testID="scenario-list"
-        style={styles.list}
-        contentContainerStyle={styles.column}
+    <InstructorPage
+      title={t('title')}
+      scroll={false}
+      action={coversList ? undefined : create}
+      onBack={coversList ? closeScript : undefined}
+    >
+      <ListDetail
+        inHalves
+        list={<ScenarioList chosen={chosen} create={create} />}
+        detail={chosen && <ScenarioScript chosen={chosen} />}
+        placeholder={<EmptyState icon={ListVideo} title={t('choose')} message={t('chooseHelp')} />}
       />
     </InstructorPage>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { backgroundColor: colors.surface },
-  column: { width: '100%', maxWidth: 900, alignSelf: 'center', paddingBottom: space.xxl },
-  header: { gap: space.sm, padding: space.lg, paddingBottom: 0 },
-  search: { flexGrow: 1, flexBasis: 160 },
-  heading: {
-    padding: space.lg,
-    paddingTop: space.xl,
-    paddingBottom: space.sm,
-    borderBottomColor: colors.edge,
-    borderBottomWidth: 1,
-  },
-});

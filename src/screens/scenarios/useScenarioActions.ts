@@ -10,6 +10,7 @@ import { useServices } from '@/services/runtime/hooks';
 import { useSavedScenarios } from '@/services/runtime/useSavedScenarios';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 
+import { chooseScenario, chosenScenario } from './chosenScenario';
 import { copyOfScenario } from './scenarioCopy';
 import { useRunScenario } from './useRunScenario';
 
@@ -57,6 +58,7 @@ export function useScenarioActions(): ScenarioActions {
       destructive: true,
     });
     if (!isSure) return;
+    if (chosenScenario.getState()?.id === id) chooseScenario(null);
     const { saved } = await scenarios.remove(id);
     if (!saved) showNotice(common('deleteFailed'), { tone: 'danger' });
   }

@@ -3,11 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
+import { dueInWords, stepInWords } from '@/screens/scenarios/stepWords';
 import { useFormat, useLocale, useTranslator } from '@/services/i18n/hooks';
 import { runnerMessages } from '@/services/i18n/messages/runner';
 import { currentStep, isUnderWay, nextStep, type ScenarioRun } from '@/services/scenario/runner';
-
-import { dueInWords, stepInWords } from './stepWords';
 
 /** The cue to speak now. Before the first step, that is the handover. */
 export function CurrentStep({ run }: { run: ScenarioRun }): ReactElement {

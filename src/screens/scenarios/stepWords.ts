@@ -64,6 +64,14 @@ export function stepInWords(scenario: Scenario, step: ScenarioStep, locale: Loca
   return changes.join(' · ');
 }
 
+/** `infusion started on B` */
+export function awaitedInWords(
+  { action, slot }: NonNullable<ScenarioStep['waitFor']>,
+  locale: Locale,
+): string {
+  return onSlot(translator(actionMessages, locale)(action), slot, locale);
+}
+
 /** When the next step comes: its countdown, or what it waits for. */
 export function dueInWords(run: ScenarioRun, step: ScenarioStep, locale: Locale): string {
   const t = translator(runnerMessages, locale);
@@ -73,8 +81,7 @@ export function dueInWords(run: ScenarioRun, step: ScenarioStep, locale: Locale)
   if (Number.isFinite(ms) || !step.waitFor) {
     return t('dueIn', { time: format.clock(Math.ceil(ms / MS_PER_SECOND)) });
   }
-  const awaited = translator(actionMessages, locale)(step.waitFor.action);
-  const action = onSlot(awaited, step.waitFor.slot, locale);
+  const action = awaitedInWords(step.waitFor, locale);
   if (step.offsetSec === 0) return t('waitsFor', { action });
   return t('waitsForThen', { action, time: format.duration(step.offsetSec) });
 }

@@ -1,4 +1,4 @@
-import { dueInWords, stepInWords } from '@/screens/panel/runner/stepWords';
+import { dueInWords, stepInWords } from '@/screens/scenarios/stepWords';
 import { nextStep } from '@/services/scenario/runner';
 
 import { playing, seconds } from '../../support/bedside';
