@@ -8,6 +8,7 @@ import { captureDownload, capturePrint } from './support/files';
 import { cutOffTexts, doubleText } from './support/largeText';
 import { axeViolations } from './support/look';
 import { openPanel, runScenario } from './support/panel';
+import { listenTo } from './support/sound';
 import { tap, tapLabel } from './support/touch';
 
 const LABEL = '=1+1 <b>"Quokkas"</b>';
@@ -41,6 +42,19 @@ test('a teaching day: debrief, name, print, run again, export and delete', async
   await tapLabel(page, 'Delete');
   await page.getByTestId('session-row').nth(1).waitFor({ state: 'detached' });
   expect((await takeDatabase(page)).includes('Quokkas')).toBe(false);
+});
+
+test('an alarm is quiet during the debrief, and sounds again at the pump', async () => {
+  const page = await openPump();
+  const hear = await listenTo(page);
+  await openPanel(page);
+  await tap(page, 'inject-A-air');
+  await hear('loop high');
+  await tap(page, 'open-debrief');
+  await hear('stop high');
+  await page.getByText('Not silenced').waitFor();
+  await tap(page, 'back-to-pump');
+  await hear('loop high');
 });
 
 test.each([

@@ -17,6 +17,7 @@ import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
 import { useSavedScenarios } from '@/services/runtime/useSavedScenarios';
 import { useStored } from '@/services/runtime/useStored';
 import type { Scenario } from '@/services/scenario/scenarioShape';
+import { joinFacts } from '@/utils/joinFacts';
 
 import type { ChosenScenario } from './chosenScenario';
 import { ScriptSection } from './ScriptSection';
@@ -31,7 +32,7 @@ function ScriptHeading({ scenario }: { scenario: Scenario }): ReactElement {
   const { name, level, lengthMin, careArea, builtIn } = scenario;
   const facts = [t(`level.${level}`), quantity(lengthMin, 'minutes'), text(careArea.name)];
   return (
-    <Section title={text(name)} description={facts.join(' · ')}>
+    <Section title={text(name)} description={joinFacts(facts)}>
       <Row>
         <Button variant="primary" icon={Play} label={t('run')} onPress={() => run(scenario)} />
         {!builtIn && <Button icon={Pencil} label={common('edit')} onPress={() => edit(scenario)} />}

@@ -10,6 +10,7 @@ import type { Slot } from '@/services/pump/slots';
 import { describeCheck } from '@/services/reports/checkWords';
 import type { InitialState, Scenario } from '@/services/scenario/scenarioShape';
 import { stagePump } from '@/services/scenario/staging';
+import { joinFacts } from '@/utils/joinFacts';
 
 import { hiddenFaultsInWords } from './hiddenFaultWords';
 import { awaitedInWords, stepInWords } from './stepWords';
@@ -32,7 +33,7 @@ function patientPart({ patient }: InitialState, locale: Locale): ScriptPart {
   if (!patient) return part(title, []);
   const { text, quantity } = formatter(locale);
   const wristband = [text(patient.name), text(patient.details), quantity(patient.weightKg, 'kg')];
-  return part(title, [wristband.filter(Boolean).join(' · ')]);
+  return part(title, [joinFacts(wristband)]);
 }
 
 function modulePart(pump: PumpState, slot: Slot, locale: Locale): ScriptPart {

@@ -76,6 +76,15 @@ describe('sound', () => {
     expect(audio.looping).toBeNull();
   });
 
+  test('a hushed pump sounds no alarm, and then the most urgent one', async () => {
+    const bedside = (await liveBedside()).program(BASIC).inject('A', 'doorOpen');
+    bedside.runtime.session.hush(true);
+    bedside.inject('A', 'air');
+    expect(bedside.device.audio.looping).toBeNull();
+    bedside.runtime.session.hush(false);
+    expect(bedside.device.audio.looping).toBe('high');
+  });
+
   test('a new order announces itself', async () => {
     const { runtime, device } = await liveBedside();
     runtime.session.runScenario(builtInScenario('normal-infusion'));

@@ -44,6 +44,8 @@ export interface LiveSession {
   resume(): void;
   /** Changes an idle pump's care area without logging it. */
   followCareArea(careArea: CareArea): void;
+  /** Holds the alarm tone back. Unlike SILENCE, it changes no alarm and logs nothing. */
+  hush(isHushed: boolean): void;
   stop(): void;
 }
 
@@ -152,6 +154,7 @@ export function createLiveSession(
       const { state } = store.getState();
       accept(unchanged({ ...state, pump: { ...state.pump, careArea, weightKg: null } }));
     },
+    hush: sounds.hush,
     stop() {
       ticker.stop();
       device.audio.stop();

@@ -31,20 +31,29 @@ interface Sounds {
   follow(outcome: Outcome): void;
   /** Answers a learner's command. The instructor's make no sound that could give them away. */
   answer(command: Command, outcome: Outcome): void;
+  hush(isHushed: boolean): void;
 }
 
 export function createSounds({ audio, haptics }: DeviceServices): Sounds {
+  let urgent: Priority | null = null;
   let sounding: Priority | null = null;
+  let hushed = false;
+
+  function setTone(): void {
+    const priority = hushed ? null : urgent;
+    if (priority === sounding) return;
+    sounding = priority;
+    if (priority) audio.loop(priority);
+    else audio.stop();
+  }
+
   return {
     follow({ state, events }) {
       if (events.some(({ detail }) => detail.code === 'orderGiven' || detail.code === 'cueShown')) {
         audio.play('order');
       }
-      const priority = soundingPriority(state.pump.alarms);
-      if (priority === sounding) return;
-      sounding = priority;
-      if (priority) audio.loop(priority);
-      else audio.stop();
+      urgent = soundingPriority(state.pump.alarms);
+      setTone();
     },
     answer(command, { refusal }) {
       const beeps = BEEPS[command.type];
@@ -52,6 +61,10 @@ export function createSounds({ audio, haptics }: DeviceServices): Sounds {
       const answer = refusal ? 'refusal' : 'key';
       if (beeps || refusal) audio.play(answer);
       haptics[answer]();
+    },
+    hush(isHushed) {
+      hushed = isHushed;
+      setTone();
     },
   };
 }
