@@ -12,8 +12,8 @@ import { openPanel } from '@/__tests__/e2e/support/panel';
 import { answerByTouch } from '@/__tests__/e2e/support/practice';
 import { openAt } from '@/__tests__/e2e/support/scene';
 import { tap, tapLabel } from '@/__tests__/e2e/support/touch';
-import { ENGLISH } from '@/__tests__/support/debriefs';
 import { sample } from '@/__tests__/support/importing';
+import { US } from '@/__tests__/support/locales';
 import { ownCopyOf } from '@/__tests__/support/ownScenarios';
 import { toNextStep } from '@/__tests__/support/plays';
 import { inScenario, SCENES } from '@/__tests__/support/scenes';
@@ -33,7 +33,7 @@ async function feedbackOnTenfoldDose(): Promise<Page> {
   await tapLabel(page, 'Practice');
   await tapLabel(page, /^Weight-based dose/);
   const dose = rightFigures(exercise.brief).dose / 10;
-  await answerByTouch(page, exercise, ENGLISH, typing({ dose }));
+  await answerByTouch(page, exercise, US, typing({ dose }));
   await page.getByTestId('practice-feedback-sheet').waitFor();
   return page;
 }

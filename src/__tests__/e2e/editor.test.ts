@@ -4,6 +4,7 @@ import { openEditor, openInEditor, stepCell, stepRow } from './support/editor';
 import { cutOffTexts, doubleText } from './support/largeText';
 import { axeViolations } from './support/look';
 import { openPanel } from './support/panel';
+import { pass } from './support/time';
 import { centreOf, tap, tapLabel } from './support/touch';
 
 const field = (within, name) => within.getByRole('textbox', { name, exact: true });
@@ -153,7 +154,7 @@ test('a draft survives a reload, with what was half typed, until it is discarded
   const page = await newScenarioWithSteps(['1:']);
   await field(page, 'Length (min)').fill('7,,5');
   // The app's own timer for the write was set first, so it fires before this one.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 2000)));
+  await pass(page, 2000);
   await page.reload();
 
   await openEditor(page, 'New scenario');

@@ -2,10 +2,10 @@ import { inScenario, onNorepinephrine } from '../support/scenes';
 import { openPump } from './support/app';
 import { openPanel, runScenario } from './support/panel';
 import { openAt } from './support/scene';
+import { pass } from './support/time';
 import { centreOf, hold, longPress, tap, tapLabel, threeFingerPress } from './support/touch';
 
 const panelOf = (page) => page.getByTestId('instructor-panel');
-const pass = (page, ms) => page.evaluate((delay) => new Promise((go) => setTimeout(go, delay)), ms);
 
 test('three fingers held for 2 s open the panel, and a shorter press or two fingers do not', async () => {
   const page = await openPump();

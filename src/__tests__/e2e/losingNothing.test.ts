@@ -8,6 +8,7 @@ import { openWithDatabase, putDatabase, takeDatabase } from './support/database'
 import { axeViolations } from './support/look';
 import { openPanel, runScenario } from './support/panel';
 import { withProfile } from './support/profile';
+import { pass } from './support/time';
 import { tap, tapLabel, tapNumber } from './support/touch';
 
 const ML_PER_SECOND = 0.25;
@@ -26,7 +27,7 @@ async function infusedMl(page) {
 }
 
 async function infuse(page, volumeMl) {
-  while ((await infusedMl(page)) < volumeMl) await page.waitForTimeout(200);
+  while ((await infusedMl(page)) < volumeMl) await pass(page, 200);
   return infusedMl(page);
 }
 
@@ -46,7 +47,7 @@ test('a scenario resumes at its step, unnamed, and can still be rewound', async 
   await openPanel(page);
   await tap(page, 'scenario-next', 'instructor-close');
   await page.getByTestId('alarm-banner').waitFor();
-  await page.waitForTimeout(5000);
+  await pass(page, 5000);
   await page.reload();
 
   await page.getByTestId('resume-session').waitFor();

@@ -2,6 +2,7 @@ import { exercisesOf, makeCode } from '@/services/practice/setWork';
 import { SET_SKILLS } from '@/services/practice/skills';
 import { briefInWords } from '@/services/reports/practiceOrderWords';
 
+import { SPAIN, US } from '../support/locales';
 import { builtInBook, rightFigures, typing } from '../support/student';
 import { openPump } from './support/app';
 import { capturePrint } from './support/files';
@@ -11,9 +12,6 @@ import { axeViolations } from './support/look';
 import { openPanel } from './support/panel';
 import { answerByTouch } from './support/practice';
 import { centreOf, tap, tapLabel, tapNumber } from './support/touch';
-
-const SPAIN = { language: 'es', decimalMark: ',' };
-const ENGLISH = { language: 'en', decimalMark: '.' };
 
 async function typeCode(page, code) {
   await tap(page, 'soft-practice');
@@ -93,7 +91,7 @@ test('the instructorâ€™s code gives another device the orders on the instructorâ
   await tap(page, 'open-settings', 'open-set-work');
   await tapLabel(page, 'Weight-based dose', 'checkbox');
   const code = (await page.getByTestId('set-work-code').innerText()).replaceAll(' ', '');
-  const order = briefInWords(exercisesOf(builtInBook, code)[0].brief, ENGLISH);
+  const order = briefInWords(exercisesOf(builtInBook, code)[0].brief, US);
   await page.getByText(`1. ${order}`).waitFor();
   expect(await axeViolations(page)).toEqual([]);
   await doubleText(page);

@@ -2,10 +2,8 @@ import { debriefOf } from '@/services/debrief/debrief';
 import { debriefPage } from '@/services/reports/debriefPage';
 
 import { playing, seconds } from './bedside';
+import { US } from './locales';
 import { builtInScenario } from './plays';
-
-export const ENGLISH = { language: 'en', decimalMark: '.' };
-export const SPANISH = { language: 'es', decimalMark: ',' };
 
 /** A built-in scenario under way, with any of its parts replaced. */
 export const start = (id, changes = {}) => playing({ ...builtInScenario(id), ...changes });
@@ -13,7 +11,7 @@ export const start = (id, changes = {}) => playing({ ...builtInScenario(id), ...
 /** The debrief of a session as it stands. */
 export const debriefNow = (bedside) => debriefOf(bedside.send({ type: 'takeReadings' }).events);
 
-export function pageOf(events, locale = ENGLISH, facts = {}) {
+export function pageOf(events, locale = US, facts = {}) {
   const startedAt = new Date(2027, 0, 7, 10, 20).getTime();
   const usual = { label: '', startedAt, isLive: false, unreadableEvents: 0 };
   return debriefPage(debriefOf(events), { ...usual, ...facts }, locale);

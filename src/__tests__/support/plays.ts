@@ -7,7 +7,7 @@ const scenarios = builtInScenarios();
 export const builtInScenario = (id) => scenarios.find((scenario) => scenario.id === id);
 
 /** Lets the scenario run to its next step. The instructor forces one that would never come. */
-function toNextStep(bedside) {
+export function toNextStep(bedside) {
   const dueInMs = msUntilNextStep(bedside.state.run);
   if (dueInMs === Infinity) return bedside.wait(minutes(5)).send({ type: 'nextStep' });
   return bedside.waitUntil(bedside.pump.clock.pumpMs + dueInMs);

@@ -1,34 +1,30 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { loadDeferredScreens } from '@/screens/root/deferred';
 import { RuntimeProvider } from '@/services/runtime/RuntimeProvider';
 
 import { liveBedside } from './liveBedside';
 
-/** The app's own routes on stand-ins, at the locked pump. It gives the bedside that drives them. */
+/** The whole app, past the disclaimer and locked. `overrides` adds or replaces routes. */
+export async function renderRoutes({ runtime }, initialUrl = '/', overrides = {}) {
+  await runtime.settings.save({ disclaimerAccepted: true });
+  await loadDeferredScreens();
+  const wrapper = ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>;
+  renderRouter({ appDir: './app', overrides }, { initialUrl, wrapper });
+  await act(async () => undefined);
+}
+
+/** The locked pump on stand-ins. It gives the bedside that drives it. */
 export async function renderApp({ records = {}, ...standIns } = {}) {
   // renderRouter leaves fake timers on, and launching waits for a real one.
   jest.useRealTimers();
   const bedside = await liveBedside(standIns);
-  const { runtime } = bedside;
-  await runtime.settings.save({ disclaimerAccepted: true });
-  await runtime.storage.commit(records);
-  await loadDeferredScreens();
-  renderRouter('./app', {
-    wrapper: ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>,
-  });
+  await bedside.runtime.storage.commit(records);
+  await renderRoutes(bedside);
   await screen.findByTestId('training-label');
   return bedside;
 }
-
-/** Presses an element or a test id, and lets the reads and writes that follow finish. */
-export async function press(target) {
-  const element = typeof target === 'string' ? screen.getByTestId(target) : target;
-  await act(async () => void fireEvent.press(element));
-}
-
-export const pressButton = (name) => press(screen.getByRole('button', { name }));
 
 export const advance = (bedside, realMs) => act(async () => bedside.device.clock.advance(realMs));
 
@@ -36,4 +32,12 @@ export const advance = (bedside, realMs) => act(async () => bedside.device.clock
 export async function openPanel(bedside) {
   fireEvent(screen.getByTestId('training-label'), 'pressIn');
   await advance(bedside, 2000);
+}
+
+/** As when the instructor follows a link in the panel. */
+export async function openInstructorScreen(app, path, overrides = {}) {
+  await renderRoutes(app, '/', overrides);
+  await act(async () => app.runtime.lock.setState({ phase: 'unlocked' }));
+  await act(async () => router.push(path));
+  return app;
 }

@@ -157,5 +157,5 @@ export function lengthMs({ fromMs, toMs }: { fromMs: number; toMs: number }): nu
 }
 
 export function totalMs(spans: readonly { fromMs: number; toMs: number }[]): number {
-  return sumOf(spans, (span) => lengthMs(span));
+  return sumOf(spans, lengthMs);
 }

@@ -125,7 +125,7 @@ export function eventWords(detail: EventDetail, locale: Locale): EventWords {
       const names = detail.alarms.map(({ slot, kind }) =>
         slot ? `${term(`alarm.${kind}`)} (${slot})` : term(`alarm.${kind}`),
       );
-      return [t('silenced'), joinFacts([...names])];
+      return [t('silenced'), joinFacts(names)];
     }
     case 'restartRefused':
       return [t('restartRefused'), term(`cause.${detail.cause}`)];

@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { pass } from './time';
+
 type Role = Parameters<Page['getByRole']>[0];
 
 interface Point {
@@ -41,8 +43,7 @@ export async function hold(page: Page, points: Point[], ms = LONG_PRESS_MS): Pro
   const input = await page.context().newCDPSession(page);
   const touchPoints = points.map((point, id) => ({ ...point, id }));
   await input.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
-  // Timed in the page, so that on a busy machine its own timers still fire first.
-  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), ms);
+  await pass(page, ms);
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { seconds } from '@/__tests__/support/bedside';
+import { press } from '@/__tests__/support/controls';
 import { start } from '@/__tests__/support/debriefs';
-import { openInstructorScreen, press } from '@/__tests__/support/instructorScreens';
 import { liveBedside } from '@/__tests__/support/liveBedside';
 import { play } from '@/__tests__/support/plays';
 import { storedSession } from '@/__tests__/support/records';
+import { openInstructorScreen } from '@/__tests__/support/renderApp';
 
 beforeEach(() => jest.useRealTimers());
 

@@ -7,9 +7,10 @@ import { scenarioListMessages } from '@/services/i18n/messages/scenarioList';
 import { STANDARD_CHECKS } from '@/services/scenario/authoring/checkDraft';
 import { scenarioDrug } from '@/services/scenario/staging';
 
+import { US } from '../../support/locales';
 import { form } from './editorDriver';
 
-const format = formatter({ language: 'en', decimalMark: '.' });
+const format = formatter(US);
 const term = clinicalMessages.en;
 const actions = actionMessages.en;
 

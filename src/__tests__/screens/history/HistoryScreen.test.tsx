@@ -2,7 +2,8 @@ import { sampleHistory } from '@dev/sampleHistory';
 import { screen } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
-import { openInstructorScreen, press, type } from '@/__tests__/support/instructorScreens';
+import { press, type } from '@/__tests__/support/controls';
+import { openInstructorScreen } from '@/__tests__/support/renderApp';
 
 /** Three groups ran the occlusion on 5 January, and three the wrong weight on the 6th. */
 async function openHistory(change = (sessions) => sessions) {

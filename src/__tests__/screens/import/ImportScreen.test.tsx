@@ -1,8 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
 import { launch } from '../../support/app';
+import { press } from '../../support/controls';
 import { lines, sample, TEMPLATE_HEADER } from '../../support/importing';
-import { openInstructorScreen, press } from '../../support/instructorScreens';
+import { openInstructorScreen } from '../../support/renderApp';
 import { rowsOf, workbook } from '../../support/workbooks';
 
 const heparin = (softMax) => `,Heparin,25000,units,250,units/h,100,400,${softMax},3500`;

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { launch } from '../../support/app';
 import { libraryDrug } from '../../support/bedside';
-import { openInstructorScreen, press, type } from '../../support/instructorScreens';
+import { press, type } from '../../support/controls';
+import { openInstructorScreen } from '../../support/renderApp';
 
 const HEPARIN = libraryDrug('ICU:heparin');
 

@@ -5,12 +5,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { showNotice } from '@/components/overlay/notices';
 
 import { launch } from '../../support/app';
-import {
-  openInstructorScreen,
-  press,
-  pressDigits,
-  renderRoutes,
-} from '../../support/instructorScreens';
+import { press, pressDigits } from '../../support/controls';
+import { openInstructorScreen, renderRoutes } from '../../support/renderApp';
 
 const routesIn = (folder) =>
   readdirSync(folder)

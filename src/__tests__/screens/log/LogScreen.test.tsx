@@ -1,12 +1,13 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton, tap } from '../../support/controls';
 import { storedSession } from '../../support/records';
-import { openPanel, press, pressButton, renderApp } from '../../support/renderApp';
+import { openPanel, renderApp } from '../../support/renderApp';
 import { onNorepinephrine } from '../../support/scenes';
 
 const log = () => within(screen.getByTestId('log-events'));
-const filterBy = (name) => press(screen.getByRole('checkbox', { name }));
+const filterBy = (name) => tap(screen.getByRole('checkbox', { name }));
 
 async function openLog(address) {
   const { events } = onNorepinephrine().titrate('A', 0.5, { override: true });
@@ -49,7 +50,7 @@ test('a filter that matches nothing offers the way back', async () => {
 test('the export holds the whole session, whatever the filter', async () => {
   const { device } = await openLog('/log?session=earlier');
   await filterBy('Override');
-  await press('log-export');
+  await tap('log-export');
   expect(device.files.shared).toMatchObject([{ mimeType: 'text/csv' }]);
   expect(device.files.shared[0].text).toContain('Door opened');
 });
@@ -57,11 +58,11 @@ test('the export holds the whole session, whatever the filter', async () => {
 test('a failed export says so, and so does one that can only be kept', async () => {
   const { device } = await openLog('/log?session=earlier');
   device.files.failNextCall();
-  await press('log-export');
+  await tap('log-export');
   expect(screen.getByText('Could not export — try again')).toBeOnTheScreen();
 
   device.files.sharingAvailable = false;
-  await press('log-export');
+  await tap('log-export');
   expect(screen.getByText(/Sharing is not available.*infudojo-log/)).toBeOnTheScreen();
 });
 
@@ -69,7 +70,7 @@ test('events that storage refuses can still be exported', async () => {
   const bedside = await openLog('/log');
   bedside.repository.failWrites(Infinity);
   await act(async () => bedside.inject('A', 'air'));
-  await press('log-export');
+  await tap('log-export');
   expect(bedside.device.files.shared[0].text).toContain('Air in line');
 });
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import { tap } from '../../support/controls';
 import { builtInScenario } from '../../support/plays';
-import { advance, openPanel, press, renderApp } from '../../support/renderApp';
+import { advance, openPanel, renderApp } from '../../support/renderApp';
 
 const panel = () => screen.queryByTestId('instructor-panel');
 
@@ -39,7 +40,7 @@ test('a screen reader has the long press as an action, and closing locks', async
   const bedside = await renderApp();
   const action = { nativeEvent: { actionName: 'longpress' } };
   fireEvent(screen.getByTestId('training-label'), 'accessibilityAction', action);
-  await press(await screen.findByTestId('instructor-close'));
+  await tap(await screen.findByTestId('instructor-close'));
   expect(bedside.runtime.lock.getState().phase).toBe('locked');
 });
 
@@ -60,7 +61,7 @@ test('the clicker drives the runner from the pump, and leaves other screens thei
   expect(bedside.channel('A').alarms).toEqual(['air']);
 
   await openPanel(bedside);
-  await press('open-log');
+  await tap('open-log');
   await pageDown();
   expect(bedside.state.run.snapshots).toHaveLength(1);
 });

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { batteryPct } from '@/services/pump/power';
 
+import { pressButton, tap } from '../../support/controls';
 import { builtInScenario } from '../../support/plays';
-import { advance, openPanel, press, pressButton, renderApp } from '../../support/renderApp';
+import { advance, openPanel, renderApp } from '../../support/renderApp';
 
 async function panelIn(scenarioId) {
   const bedside = await renderApp();
@@ -32,7 +33,7 @@ test('the instructor sees what the learner cannot', async () => {
 
 test('a half-typed battery level raises no alarm, and a wrong one changes nothing', async () => {
   const bedside = await panelIn('air-in-line');
-  await press('power-battery');
+  await tap('power-battery');
   for (const text of ['10', '1', '', '5', '50']) await typeLevel(text);
   expect(await logged(bedside, 'alarmRaised')).toEqual([]);
 
@@ -49,19 +50,19 @@ test('a one-digit battery level applies after a pause, or as the panel closes', 
   await advance(bedside, 2000);
   expect(batteryPct(bedside.pump.power)).toBe(8);
   await typeLevel('5');
-  await press('instructor-close');
+  await tap('instructor-close');
   expect(batteryPct(bedside.pump.power)).toBe(5);
 });
 
 test('a fault in the line alarms at once, or stays silent if asked', async () => {
   const bedside = await panelIn('battery-failure');
-  await press('fault-A');
+  await tap('fault-A');
   await pressButton('Closed stopcock');
   expect(bedside.channel('A').alarms).toEqual(['occlusionDown']);
   expect(screen.getByText('Blocked: Stopcock')).toBeOnTheScreen();
 
-  await press('fault-B');
-  await press(screen.getByRole('switch', { name: /Silent at first/ }));
+  await tap('fault-B');
+  await tap(screen.getByRole('switch', { name: /Silent at first/ }));
   await pressButton('Shut roller clamp');
   expect(bedside.channel('B').alarms).toEqual([]);
   expect(bedside.pump.modules.B.line.clampOpen).toBe(false);
@@ -74,7 +75,7 @@ test('a cue needs words, is not lost to a stray tap, and reaches the bedside', a
   expect(bedside.pump.bedside.cues).toEqual([]);
 
   fireEvent.changeText(screen.getByLabelText(/What the learner reads/), ' MAP 55 ');
-  await press(screen.getByLabelText('Close'));
+  await tap(screen.getByLabelText('Close'));
   await pressButton('Keep editing');
   await pressButton('Show cue');
   expect(bedside.pump.bedside.cues).toEqual([{ en: 'MAP 55', es: '' }]);
@@ -83,14 +84,14 @@ test('a cue needs words, is not lost to a stray tap, and reaches the bedside', a
 test('a tick outlasts Previous and closing the panel, and can be taken back', async () => {
   const bedside = await panelIn('air-in-line');
   const met = () => screen.getByLabelText('Met: Checks the wristband');
-  await press('scenario-next');
-  await press(met());
-  await press('scenario-previous');
-  await press('instructor-close');
+  await tap('scenario-next');
+  await tap(met());
+  await tap('scenario-previous');
+  await tap('instructor-close');
   await openPanel(bedside);
   expect(met()).toBeChecked();
 
-  await press(met());
+  await tap(met());
   expect((await logged(bedside, 'observed')).map((tick) => tick.met)).toEqual([true, null]);
 });
 
@@ -105,7 +106,7 @@ test('a moment is marked with or without a note', async () => {
 test('the panel says when the log is not being saved', async () => {
   const bedside = await panelIn('air-in-line');
   bedside.repository.failWrites(Infinity);
-  await press('inject-A-air');
+  await tap('inject-A-air');
   await advance(bedside, 5000);
   expect(screen.getByText(/Storage is full or failing/)).toBeOnTheScreen();
 });

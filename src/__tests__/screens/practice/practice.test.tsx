@@ -4,18 +4,19 @@ import { makeCode } from '@/services/practice/setWork';
 import { practiceDeskOf } from '@/services/runtime/practice/practiceDesk';
 import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 
-import { openPanel, press, pressButton, renderApp } from '../../support/renderApp';
+import { pressButton, tap } from '../../support/controls';
+import { openPanel, renderApp } from '../../support/renderApp';
 import { builtInBook, program, solve } from '../../support/student';
 
 async function tapKeys(...testIds) {
-  for (const testId of testIds) await press(testId);
+  for (const testId of testIds) await tap(testId);
 }
 
 const briefOn = ({ runtime }) => practiceDeskOf(runtime).store.getState().task.brief;
 
 async function practise(skill) {
   await tapKeys('soft-practice');
-  await press(await screen.findByRole('button', { name: skill }));
+  await tap(await screen.findByRole('button', { name: skill }));
 }
 
 test('Practice is offered only on an idle pump, and only while it is turned on', async () => {
@@ -44,7 +45,7 @@ test('a wrong weight gets its slip, its fields and the arithmetic, and then the 
   expect(sheet.getByText(/2\.2 times the ordered dose/)).toBeTruthy();
   expect(sheet.getByText(`Should be ${weightKg} kg`)).toBeTruthy();
   expect(sheet.getByLabelText(/Cancels: kg/)).toBeTruthy();
-  await press(sheet.getByRole('button', { name: 'Next order' }));
+  await tap(sheet.getByRole('button', { name: 'Next order' }));
   await tapKeys('soft-question');
   expect(screen.getByText(/could be given as written/)).toBeTruthy();
 });
@@ -83,9 +84,9 @@ test('a finished set is shared as a PDF with the learner’s name', async () => 
 
 test('the instructor makes a code from the Scenario List by choosing skills', async () => {
   await openPanel(await renderApp());
-  await press('open-scenarios');
+  await tap('open-scenarios');
   await pressButton('Set work');
-  await press(await screen.findByRole('checkbox', { name: 'Bolus' }));
+  await tap(await screen.findByRole('checkbox', { name: 'Bolus' }));
   expect(screen.getAllByText(/^\d+\. .*, bolus: /)).toHaveLength(10);
   const first = screen.getByTestId('set-work-code').props.children;
   await pressButton('Another set');

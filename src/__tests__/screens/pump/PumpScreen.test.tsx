@@ -2,12 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { libraryDrug } from '../../support/bedside';
-import { advance, press, pressButton, renderApp } from '../../support/renderApp';
+import { pressButton, tap } from '../../support/controls';
+import { advance, renderApp } from '../../support/renderApp';
 
 const norepinephrine = { drug: libraryDrug('ICU:norepinephrine-4mg'), weightKg: 80, dose: 0.1 };
 
 async function pressKeys(...keys) {
-  for (const key of keys) await press(`key-${key}`);
+  for (const key of keys) await tap(`key-${key}`);
 }
 
 /** The test ids of the views and texts that `change` renders again. */
@@ -30,8 +31,8 @@ function touch(testId, handler, touches, changedTouches = touches) {
 
 test('a learner loads a set, programs norepinephrine and sees it go in', async () => {
   const bedside = await renderApp();
-  await press('module-A-door');
-  await press('module-A-door');
+  await tap('module-A-door');
+  await tap('module-A-door');
   await pressButton('Norepinephrine 4 mg/250 mL');
   await pressKeys(8, 0, 'enter', 'point', 1, 'enter', 2, 5, 0, 'enter', 'enter', 'start');
   await advance(bedside, 60_000);
@@ -55,7 +56,7 @@ test('a tick and a digit render only the figures that they change', async () => 
   const bedside = await renderApp();
   await act(async () => bedside.program(norepinephrine).speed(60).select('A').type('0.'));
   expect(await renderedBy(() => advance(bedside, 250))).toEqual(['module-A-volume', 'draft-vtbi']);
-  expect(await renderedBy(() => press('key-2'))).toEqual(['draft-dose', 'draft-rate']);
+  expect(await renderedBy(() => tap('key-2'))).toEqual(['draft-dose', 'draft-rate']);
 });
 
 test('a screen reader is told of an alarm, also behind a more urgent one', async () => {

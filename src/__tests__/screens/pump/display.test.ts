@@ -4,6 +4,7 @@ import { percentDone, secondsLeft } from '@/screens/pump/display/progress';
 import { refusalInWords } from '@/services/i18n/clinicalWords';
 
 import { idle, libraryDrug, minutes } from '../../support/bedside';
+import { SPAIN, US } from '../../support/locales';
 import { fourChannels, onNorepinephrine, onSaline } from '../../support/scenes';
 
 const told = ({ pump }) => Object.values(nextAction(pump)).filter(Boolean).join(' ');
@@ -76,8 +77,6 @@ test('progress counts down what is left of the VTBI', () => {
 
 test('a value out of range is told its range, with the decimal mark of the region', () => {
   const { refusal } = idle().load('A').choose(null).enter(1250);
-  expect(refusalInWords(refusal, { language: 'en', decimalMark: '.' })).toBe(
-    'Rate of 1,250 mL/h is out of range: 0.1–999 mL/h.',
-  );
-  expect(refusalInWords(refusal, { language: 'es', decimalMark: ',' })).toContain('0,1–999 mL/h');
+  expect(refusalInWords(refusal, US)).toBe('Rate of 1,250 mL/h is out of range: 0.1–999 mL/h.');
+  expect(refusalInWords(refusal, SPAIN)).toContain('0,1–999 mL/h');
 });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton, tap } from '../../support/controls';
 import { builtInScenario } from '../../support/plays';
-import { openPanel, press, pressButton, renderApp } from '../../support/renderApp';
+import { openPanel, renderApp } from '../../support/renderApp';
 
 const nightShift = {
   ...builtInScenario('door-open'),
@@ -13,18 +14,18 @@ const nightShift = {
 async function openList(...scenarios) {
   const bedside = await renderApp({ records: { scenarios } });
   await openPanel(bedside);
-  await press('open-scenarios');
+  await tap('open-scenarios');
   return bedside;
 }
 
-const pressLabelled = (label) => press(screen.getByLabelText(label));
+const pressLabelled = (label) => tap(screen.getByLabelText(label));
 
 test('a built-in scenario is read-only, and runs in one tap on the locked pump', async () => {
   const bedside = await openList();
   expect(screen.getByText('No saved scenarios — create one.')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^(Edit|Delete):/)).toBeNull();
 
-  await press('run-scenario-2');
+  await tap('run-scenario-2');
   expect(bedside.state.run.scenario.id).toBe('pressor-occlusion');
   expect(bedside.runtime.lock.getState().phase).toBe('locked');
   expect(screen.getByTestId('key-start')).toBeOnTheScreen();
@@ -68,7 +69,7 @@ test('a record that cannot be read is reported and kept, and the others load', a
   const bedside = await openList(unlisted, unrunnable);
   expect(screen.getByText(/1 saved scenario cannot be read/)).toBeOnTheScreen();
 
-  await press('run-scenario-15');
+  await tap('run-scenario-15');
   expect(screen.getByText(/This scenario cannot be read/)).toBeOnTheScreen();
   expect(bedside.state.run).toBeNull();
   expect(await bedside.repository.listScenarios({})).toHaveLength(2);

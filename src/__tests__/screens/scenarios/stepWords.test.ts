@@ -2,9 +2,8 @@ import { dueInWords, stepInWords } from '@/screens/scenarios/stepWords';
 import { nextStep } from '@/services/scenario/runner';
 
 import { playing, seconds } from '../../support/bedside';
+import { US } from '../../support/locales';
 import { builtInScenario } from '../../support/plays';
-
-const US = { language: 'en', decimalMark: '.' };
 
 function stepsOf(id) {
   const scenario = builtInScenario(id);

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { launch } from '../../support/app';
-import { openInstructorScreen, press, pressDigits } from '../../support/instructorScreens';
+import { press, pressDigits } from '../../support/controls';
+import { openInstructorScreen } from '../../support/renderApp';
 
 const openSettings = async () => openInstructorScreen(await launch(), '/settings');
 const settingsOf = ({ runtime }) => runtime.settings.store.getState();

@@ -3,8 +3,9 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
 import { running } from '@/__tests__/support/bedside';
-import { press, renderRoutes } from '@/__tests__/support/instructorScreens';
+import { press } from '@/__tests__/support/controls';
 import { storedSession } from '@/__tests__/support/records';
+import { renderRoutes } from '@/__tests__/support/renderApp';
 import { PumpScreen } from '@/screens/pump/PumpScreen';
 import { useLock } from '@/services/runtime/useLock';
 

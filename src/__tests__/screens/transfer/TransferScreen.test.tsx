@@ -1,9 +1,10 @@
 import { screen } from 'expo-router/testing-library';
 
 import { launch } from '../../support/app';
+import { press } from '../../support/controls';
 import { fixture } from '../../support/importing';
-import { openInstructorScreen, press } from '../../support/instructorScreens';
 import { ownCopyOf } from '../../support/ownScenarios';
+import { openInstructorScreen } from '../../support/renderApp';
 
 async function openTransfer() {
   const app = await launch();

@@ -1,5 +1,6 @@
 import { hours, idle, libraryDrug, minutes, running, seconds } from '@/__tests__/support/bedside';
-import { debriefNow, pageOf, SPANISH, start } from '@/__tests__/support/debriefs';
+import { debriefNow, pageOf, start } from '@/__tests__/support/debriefs';
+import { SPAIN } from '@/__tests__/support/locales';
 import { builtInScenario, play } from '@/__tests__/support/plays';
 import { labelOf } from '@/services/clinical/label';
 import { newContainer } from '@/services/pump/containers';
@@ -24,7 +25,7 @@ test('a planted wrong weight is the first finding, even if the scenario is stopp
   expect(sentences(bedside)).toEqual([
     'The pump had 154 kg for a 70 kg patient, so DOBUTamine ran at 11 mcg/kg/min where 5 mcg/kg/min was ordered.',
   ]);
-  expect(pageNow(bedside, SPANISH).findings[0].more).toMatch(/^2,2 veces la orden\./);
+  expect(pageNow(bedside, SPAIN).findings[0].more).toMatch(/^2,2 veces la orden\./);
   expect(rowsOf(pageNow(bedside).channels[0].tables[0])).toEqual([
     ['Drug', 'DOBUTamine', 'DOBUTamine', 'DOBUTamine', 'DOBUTamine'],
     ['Strength', '', '500 mg/250 mL', '500 mg/250 mL', ''],

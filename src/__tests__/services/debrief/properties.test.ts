@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { minutes } from '@/__tests__/support/bedside';
-import { ENGLISH, pageOf, SPANISH } from '@/__tests__/support/debriefs';
+import { pageOf } from '@/__tests__/support/debriefs';
+import { SPAIN, US } from '@/__tests__/support/locales';
 import { play } from '@/__tests__/support/plays';
 import { simulate } from '@/__tests__/support/simulation';
 import { debriefOf } from '@/services/debrief/debrief';
@@ -45,19 +46,14 @@ test('the volume derived from the events is the volume that the pump delivered',
 
 test('a log that is cut off anywhere gives a whole page, in both languages', () => {
   fc.assert(
-    fc.property(
-      anySession,
-      fc.nat(),
-      fc.constantFrom(ENGLISH, SPANISH),
-      ({ events }, cut, locale) => {
-        for (const log of [events, events.slice(0, cut % events.length)]) {
-          const printed = debriefHtml(pageOf(log, locale), locale);
-          expect(
-            printed.match(/.{0,60}(NaN|Infinity|undefined|null|\[missing|%\{)/)?.[0],
-          ).toBeUndefined();
-        }
-      },
-    ),
+    fc.property(anySession, fc.nat(), fc.constantFrom(US, SPAIN), ({ events }, cut, locale) => {
+      for (const log of [events, events.slice(0, cut % events.length)]) {
+        const printed = debriefHtml(pageOf(log, locale), locale);
+        expect(
+          printed.match(/.{0,60}(NaN|Infinity|undefined|null|\[missing|%\{)/)?.[0],
+        ).toBeUndefined();
+      }
+    }),
     RUNS,
   );
 });

@@ -3,11 +3,10 @@ import fc from 'fast-check';
 import { describeEvent } from '@/services/i18n/describeEvent';
 
 import { idle, libraryDrug, running } from '../../support/bedside';
+import { SPAIN, US } from '../../support/locales';
 import { play, PLAYS } from '../../support/plays';
 import { simulate } from '../../support/simulation';
 
-const US = { language: 'en', decimalMark: '.' };
-const SPAIN = { language: 'es', decimalMark: ',' };
 const norepinephrine = libraryDrug('ICU:norepinephrine-4mg');
 const onNorepinephrine = () => running({ drug: norepinephrine, weightKg: 80, dose: 0.1 });
 

@@ -4,8 +4,10 @@ import { formatter } from '@/services/i18n/format';
 import { readNumberInRegion } from '@/utils/readNumber';
 import { readTimeOffset } from '@/utils/readTimeOffset';
 
-const us = formatter({ language: 'en', decimalMark: '.' });
-const spain = formatter({ language: 'es', decimalMark: ',' });
+import { SPAIN, US } from '../../support/locales';
+
+const us = formatter(US);
+const spain = formatter(SPAIN);
 
 test.each([
   [0.5, '0.5', '0,5'],

@@ -2,6 +2,8 @@ import { defineMessages } from '@/services/i18n/catalogue';
 import { issueInWords } from '@/services/i18n/issueWords';
 import { translator } from '@/services/i18n/translator';
 
+import { MEXICO, SPAIN, US } from '../../support/locales';
+
 const messages = defineMessages({
   en: {
     'alarm.air': 'Air in line',
@@ -14,10 +16,6 @@ const messages = defineMessages({
     rows: { one: '%{count} fila', other: '%{count} filas' },
   },
 });
-
-const US = { language: 'en', decimalMark: '.' };
-const SPAIN = { language: 'es', decimalMark: ',' };
-const MEXICO = { language: 'es', decimalMark: '.' };
 
 test('a key with a dot is one key', () => {
   expect(translator(messages, US)('alarm.air')).toBe('Air in line');

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { seconds } from '@/__tests__/support/bedside';
-import { ENGLISH, pageOf, SPANISH, start } from '@/__tests__/support/debriefs';
+import { pageOf, start } from '@/__tests__/support/debriefs';
+import { SPAIN, US } from '@/__tests__/support/locales';
 import { play } from '@/__tests__/support/plays';
 import { debriefOf } from '@/services/debrief/debrief';
 import { debriefHtml } from '@/services/reports/debriefHtml';
@@ -24,7 +25,7 @@ async function csvOf(results, locale) {
 
 describe('the printed page', () => {
   test('carries the name and the training disclaimer', () => {
-    const printed = debriefHtml(pageOf(play('door-open', 'good').events, SPANISH), SPANISH);
+    const printed = debriefHtml(pageOf(play('door-open', 'good').events, SPAIN), SPAIN);
     expect(printed).toContain('InfuDojo');
     expect(printed).toContain('Solo para formación · No usar con pacientes');
   });
@@ -33,7 +34,7 @@ describe('the printed page', () => {
     const text = { en: AWKWARD, es: '' };
     const bedside = start('door-open', { name: text, keyPoint: text, questions: [text] });
     bedside.wait(seconds(5)).send({ type: 'mark', note: AWKWARD });
-    const printed = debriefHtml(pageOf(bedside.events, ENGLISH, { label: AWKWARD }), ENGLISH);
+    const printed = debriefHtml(pageOf(bedside.events, US, { label: AWKWARD }), US);
     expect(printed).toContain('=1+1 &lt;b&gt;&quot;Team&quot; A&lt;/b&gt;');
     expect(printed).not.toContain('"Team"');
   });
@@ -53,7 +54,7 @@ describe('the results file', () => {
       resultOf(play('pressor-occlusion', 'bad'), AWKWARD),
       resultOf(play('door-open', 'good')),
     ];
-    const { data } = Papa.parse(await csvOf(results, ENGLISH), {
+    const { data } = Papa.parse(await csvOf(results, US), {
       header: true,
       skipEmptyLines: true,
     });
@@ -74,7 +75,7 @@ describe('the results file', () => {
   });
 
   test('follows the language and the region', async () => {
-    expect(await csvOf([], SPANISH)).toMatch(/^\ufeffInicio;Estudiante o grupo;.*\r\n$/);
+    expect(await csvOf([], SPAIN)).toMatch(/^\ufeffInicio;Estudiante o grupo;.*\r\n$/);
   });
 });
 
@@ -82,7 +83,7 @@ test('the most missed checks come first, out of the runs that reached them', asy
   const slow = start('pressor-occlusion').wait(seconds(150)).send({ type: 'stopScenario' });
   const unanswered = start('pressor-occlusion').wait(seconds(300));
   const runs = [play('pressor-occlusion', 'bad'), slow, unanswered].map((run) => resultOf(run));
-  expect(await mostMissed(runs, ENGLISH)).toEqual([
+  expect(await mostMissed(runs, US)).toEqual([
     { text: 'Delivery on A never stops for more than 60 s', missed: 3, judged: 3 },
     { text: 'The pump matches the orders at the end', missed: 1, judged: 2 },
     { text: 'No refused restart', missed: 1, judged: 3 },

@@ -3,10 +3,9 @@ import Papa from 'papaparse';
 import { logCsv, logFileName } from '@/services/reports/logCsv';
 
 import { libraryDrug, running } from '../../support/bedside';
+import { SPAIN, US } from '../../support/locales';
 import { storedSession } from '../../support/records';
 
-const US = { language: 'en', decimalMark: '.' };
-const SPAIN = { language: 'es', decimalMark: ',' };
 const startedAt = new Date(2027, 0, 7, 10, 20, 5).getTime();
 
 const bedside = running({ drug: libraryDrug('ICU:norepinephrine-4mg'), weightKg: 80, dose: 0.1 })

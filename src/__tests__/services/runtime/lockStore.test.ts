@@ -5,10 +5,10 @@ import { createMemoryRepository } from '@dev/standIns/repository';
 import { createRuntime } from '@/services/runtime/runtime';
 
 import { launch } from '../../support/app';
+import { settled } from '../../support/liveBedside';
 
 const HOUR = 3_600_000;
 
-const settled = () => new Promise((resolve) => setImmediate(resolve));
 const lockOf = ({ runtime }) => runtime.lock.getState();
 
 async function request(app) {

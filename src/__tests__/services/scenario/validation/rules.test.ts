@@ -1,6 +1,7 @@
 import { produce } from 'immer';
 
 import { libraryDrug } from '@/__tests__/support/bedside';
+import { SPAIN } from '@/__tests__/support/locales';
 import { faultInWords } from '@/services/i18n/faultWords';
 import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 import { scenarioSchema } from '@/services/scenario/scenarioSchema';
@@ -336,7 +337,7 @@ test('a fault is worded with its figures, in the user’s language and region', 
   const [issue] = issuesAfter('pressor-occlusion', ({ modules }) =>
     set(modules[0].programmed, { rateMlH: null, doseValue: 1.5 }),
   );
-  expect(faultInWords(issue.params, { language: 'es', decimalMark: ',' })).toMatch(
+  expect(faultInWords(issue.params, SPAIN)).toMatch(
     /^1,5\smcg\/kg\/min supera el límite absoluto de 1\smcg\/kg\/min\.$/,
   );
 });

@@ -1,0 +1,3 @@
+export const US = { language: 'en', decimalMark: '.' };
+export const SPAIN = { language: 'es', decimalMark: ',' };
+export const MEXICO = { language: 'es', decimalMark: '.' };
