@@ -146,4 +146,5 @@ export type ScenarioContainer = z.infer<typeof containerSchema>;
 export type ScenarioProgram = z.infer<typeof programSchema>;
 export type ScenarioModule = z.infer<typeof moduleSchema>;
 export type ScenarioStep = z.infer<typeof stepSchema>;
+export type InitialState = z.infer<typeof initialStateSchema>;
 export type Scenario = z.infer<typeof scenarioShape>;

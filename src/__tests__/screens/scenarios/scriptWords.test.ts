@@ -1,11 +1,11 @@
 import { checksScript, startScript, stepsScript } from '@/screens/scenarios/scriptWords';
 import { builtInScenarios } from '@/services/scenario/builtInScenarios';
 
-import { ENGLISH, SPANISH } from '../../support/debriefs';
+import { SPAIN, US } from '../../support/locales';
 import { builtInScenario } from '../../support/plays';
 
 test('a script names the error that its scenario plants', () => {
-  const channel = startScript(builtInScenario('wrong-weight'), ENGLISH)[3];
+  const channel = startScript(builtInScenario('wrong-weight'), US)[3];
   expect(channel).toEqual({
     title: 'Channel A · Pump module',
     lines: [
@@ -17,7 +17,7 @@ test('a script names the error that its scenario plants', () => {
 });
 
 test('a step reads with its time, what it waits for, its cue and what it does', () => {
-  expect(stepsScript(builtInScenario('septic-shock'), ENGLISH).slice(0, 2)).toEqual([
+  expect(stepsScript(builtInScenario('septic-shock'), US).slice(0, 2)).toEqual([
     { title: 'Step 1 · at 1:00', lines: ['“MAP 58.”', 'Order: Norepinephrine 0.3 mcg/kg/min'] },
     {
       title: 'Step 2 · 2:00 after infusion titrated on A',
@@ -27,7 +27,7 @@ test('a step reads with its time, what it waits for, its cue and what it does', 
 });
 
 test.each(builtInScenarios())('the script of $id leaves out no step or check', (scenario) => {
-  const steps = stepsScript(scenario, SPANISH).filter(({ lines }) => lines.length > 0);
-  const checks = checksScript(scenario, SPANISH).flatMap(({ lines }) => lines);
+  const steps = stepsScript(scenario, SPAIN).filter(({ lines }) => lines.length > 0);
+  const checks = checksScript(scenario, SPAIN).flatMap(({ lines }) => lines);
   expect([steps.length, checks.length]).toEqual([scenario.steps.length, scenario.checks.length]);
 });
