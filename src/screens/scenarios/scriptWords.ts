@@ -8,12 +8,14 @@ import { translator } from '@/services/i18n/translator';
 import type { PumpState } from '@/services/pump/pumpState';
 import type { Slot } from '@/services/pump/slots';
 import { describeCheck } from '@/services/reports/checkWords';
-import type { InitialState, Scenario } from '@/services/scenario/scenarioShape';
+import type { Scenario } from '@/services/scenario/scenarioShape';
 import { stagePump } from '@/services/scenario/staging';
 import { joinFacts } from '@/utils/joinFacts';
 
 import { hiddenFaultsInWords } from './hiddenFaultWords';
 import { awaitedInWords, stepInWords } from './stepWords';
+
+type InitialState = Scenario['initialState'];
 
 export interface ScriptPart {
   title: string;
