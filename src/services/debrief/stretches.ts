@@ -117,6 +117,11 @@ function deliveredAt({ reading, readAtMs }: ChannelState, pumpMs: number): Volum
   return reading.delivered + volumePerMs(reading.flowMlH) * (pumpMs - readAtMs);
 }
 
+/** The events that open a scenario tell how things stood at handover. Its first step comes after. */
+function setsTheScene({ by, detail }: SessionEvent): boolean {
+  return detail.code === 'scenarioStarted' || (by === 'scenario' && detail.code !== 'stepApplied');
+}
+
 /**
  * Cuts a run at each change. A state that lasted no time is dropped, but for the first and the
  * last: what runs at handover, or when a scenario is stopped, counts as running.
@@ -124,11 +129,13 @@ function deliveredAt({ reading, readAtMs }: ChannelState, pumpMs: number): Volum
 export function stretchesOf(events: readonly SessionEvent[], patient: Patient | null): Stretch[] {
   let latest = { fromMs: 0, channels: bySlot(unusedChannel) };
   const states = [latest];
+  let isHandedOver = false;
   for (const event of events) {
+    isHandedOver ||= !setsTheScene(event);
     for (const slot of SLOTS) {
       const change = changeOf(latest.channels[slot], event);
       if (!change) continue;
-      const endsHandover = states.length === 1 && event.by !== 'scenario';
+      const endsHandover = states.length === 1 && isHandedOver;
       if (event.pumpMs > latest.fromMs || endsHandover) {
         latest = { fromMs: event.pumpMs, channels: { ...latest.channels } };
         states.push(latest);

@@ -1,6 +1,12 @@
 import { libraryDrug, minutes, seconds } from '@/__tests__/support/bedside';
 import { pageOf, start } from '@/__tests__/support/debriefs';
-import { afterStep, startHeparin, startMagnesiumLoad, toTheEnd } from '@/__tests__/support/plays';
+import {
+  afterStep,
+  builtInScenario,
+  startHeparin,
+  startMagnesiumLoad,
+  toTheEnd,
+} from '@/__tests__/support/plays';
 
 const NEXT = { type: 'nextStep' };
 
@@ -153,4 +159,11 @@ describe('wrong in a way that looks right', () => {
       expect.stringMatching(/^The pump had 154 kg for a 70 kg patient\..* still so at the end/),
     ]);
   });
+});
+
+test('an alarm at 0:00 stops what was running at handover, so the wait is a gap', () => {
+  const [kink, ...rest] = builtInScenario('pressor-occlusion').steps;
+  const steps = [{ ...kink, offsetSec: 0, site: null }, ...rest];
+  const bedside = start('pressor-occlusion', { steps }).wait(seconds(150));
+  expect(outcome(bedside.soft('checkLine').press('restart')).unmet).toEqual({ 'gap-A': 'notMet' });
 });
