@@ -58,6 +58,7 @@ describe('sound', () => {
   test('a key beeps once, a refused key twice, and the instructor not at all', async () => {
     const bedside = await liveBedside();
     bedside.press('channelSelect', 'start').speed(10).send({ type: 'nextStep' });
+    await bedside.pass(1);
     expect(bedside.device.audio.calls).toEqual(['play key', 'play refusal']);
   });
 

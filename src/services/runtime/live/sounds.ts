@@ -34,7 +34,7 @@ interface Sounds {
   hush(isHushed: boolean): void;
 }
 
-export function createSounds({ audio, haptics }: DeviceServices): Sounds {
+export function createSounds({ audio, haptics, clock }: DeviceServices): Sounds {
   let urgent: Priority | null = null;
   let sounding: Priority | null = null;
   let hushed = false;
@@ -59,8 +59,11 @@ export function createSounds({ audio, haptics }: DeviceServices): Sounds {
       const beeps = BEEPS[command.type];
       if (beeps === undefined) return;
       const answer = refusal ? 'refusal' : 'key';
-      if (beeps || refusal) audio.play(answer);
-      haptics[answer]();
+      // Starting a sound and a vibration would otherwise hold up the paint of the key.
+      clock.after(0, () => {
+        if (beeps || refusal) audio.play(answer);
+        haptics[answer]();
+      });
     },
     hush(isHushed) {
       hushed = isHushed;
