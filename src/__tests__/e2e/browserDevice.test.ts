@@ -108,7 +108,8 @@ test('a window that is given no storage says so', async () => {
       navigator.storage.getDirectory = () => Promise.reject(new DOMException('', 'SecurityError'));
     }),
   );
-  await page.getByText('as happens in a private window').waitFor();
+  const message = await page.getByText('as happens in a private window').innerText();
+  expect(message).toContain('Open InfuDojo in an ordinary window');
 });
 
 test.each([

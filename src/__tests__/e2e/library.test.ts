@@ -3,22 +3,15 @@ import { openNodeDatabase, prepareDatabase } from '@dev/database/nodeDatabase';
 import { manyDrugs } from '../support/manyDrugs';
 import { openPump } from './support/app';
 import { openWithDatabase, takeDatabase } from './support/database';
+import { openLibrary } from './support/importing';
 import { cutOffTexts, doubleText } from './support/largeText';
 import { axeViolations } from './support/look';
-import { openPanel } from './support/panel';
 import { tap, tapLabel } from './support/touch';
 
 const field = (page, name) => page.getByRole('textbox', { name: new RegExp(`^${name}( \\(|$)`) });
 
-async function goToLibrary(page) {
-  await openPanel(page);
-  await tap(page, 'open-library');
-  await page.getByTestId('drug-row').first().waitFor();
-  return page;
-}
-
 test('a drug that is added is there after a reload, as it was typed', async () => {
-  const page = await goToLibrary(await openPump());
+  const page = await openLibrary(await openPump());
   await tapLabel(page, 'Add drug');
   await field(page, 'Name').fill('Milrinone');
   await field(page, 'Amount').fill('20');
@@ -31,14 +24,14 @@ test('a drug that is added is there after a reload, as it was typed', async () =
   await page.getByText('48 entries').waitFor();
 
   await page.reload();
-  await goToLibrary(page);
+  await openLibrary(page);
   await page.getByRole('searchbox').fill('MILRI');
   await tapLabel(page, /^Milrinone 20 mg\/100 mL/);
   expect(await field(page, 'Soft maximum').inputValue()).toBe('0.75');
 });
 
 test("the browser's Back asks before a changed form is lost", async () => {
-  const page = await goToLibrary(await openPump());
+  const page = await openLibrary(await openPump());
   await tapLabel(page, 'Add drug');
   await field(page, 'Name').fill('Milrinone');
   await page.goBack();
@@ -53,7 +46,7 @@ test("the browser's Back asks before a changed form is lost", async () => {
 test('an unreadable entry far down a long library is reported and kept', async () => {
   const { db } = await openNodeDatabase(await prepareDatabase({ drugs: manyDrugs(600) }));
   db.prepare("UPDATE drugs SET json = '{broken' WHERE id = 'ICU:vasopressin'").run();
-  const page = await goToLibrary(await openWithDatabase(db.serialize()));
+  const page = await openLibrary(await openWithDatabase(db.serialize()));
   await page.getByText('1 stored entry cannot be read').waitFor();
   expect(await page.getByTestId('drug-row').count()).toBeLessThan(150);
 
@@ -68,7 +61,7 @@ test.each([
   ['portrait', 'en-US'],
   ['smallPhone', 'es-ES'],
 ])('the list and the form pass axe and take 200%% text: %s, %s', async (size, locale) => {
-  const page = await goToLibrary(await openPump({ size, locale }));
+  const page = await openLibrary(await openPump({ size, locale }));
   expect(await axeViolations(page)).toEqual([]);
   await doubleText(page);
   expect(await cutOffTexts(page)).toEqual([]);

@@ -12,7 +12,8 @@ import type { Pin } from '@/services/debrief/chart';
 import { kindsAmong } from '@/services/debrief/chartPins';
 import { useLocale, useTranslator } from '@/services/i18n/hooks';
 import { debriefMessages } from '@/services/i18n/messages/debrief';
-import { eventLine, type ChannelPage } from '@/services/reports/debriefPage';
+import type { ChannelPage } from '@/services/reports/channelPage';
+import { eventLine } from '@/services/reports/debriefPage';
 import { wordingIn } from '@/services/reports/debriefWording';
 
 import { DataTable } from './DataTable';

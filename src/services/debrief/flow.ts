@@ -72,7 +72,9 @@ export function shareOf(
   return reading.flowMlH === roundRate(rate) ? 1 : roundShare(divide(reading.flowMlH, rate));
 }
 
+export const PLAIN_FLUID = { concentrationAmount: null, concentrationUnit: null, diluentMl: 0 };
+
 /** A bag that nobody named is taken to be the plain fluid that was ordered. */
 export function unnamedFluid({ drugName }: Prescription): DrugLabel {
-  return { name: drugName, concentrationAmount: null, concentrationUnit: null, diluentMl: 0 };
+  return { name: drugName, ...PLAIN_FLUID };
 }

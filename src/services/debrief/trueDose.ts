@@ -5,7 +5,7 @@ import { doseUnitOf } from '@/services/pump/program';
 import type { Exact } from '@/utils/ratio';
 
 import type { Quantity } from './finding';
-import { activeProgram, flowingLabel } from './flow';
+import { activeProgram, flowingLabel, PLAIN_FLUID } from './flow';
 import type { Run } from './run';
 import type { ChannelState } from './stretches';
 
@@ -17,8 +17,6 @@ export function doseAt(channel: ChannelState, rateMlH: Exact, unit: DoseUnit): n
   if (!canDose(strength, unit) || (isWeightBased(unit) && weightKg === null)) return null;
   return roundDose(doseFromRate(rateMlH, { unit, strength, weightKg }));
 }
-
-const PLAIN_FLUID = { concentrationAmount: null, concentrationUnit: null, diluentMl: 0 };
 
 /** The unit in which this drug is ordered in the run, or else programmed. */
 function usualUnit(run: Run, channel: ChannelState, label: DrugLabel): DoseUnit {

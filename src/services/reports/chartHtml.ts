@@ -1,7 +1,8 @@
 import type { Drawing, Ink, Pin } from '@/services/debrief/chart';
 import type { Locale } from '@/services/i18n/locale';
 
-import { eventLine, type ChannelPage } from './debriefPage';
+import type { ChannelPage } from './channelPage';
+import { eventLine } from './debriefPage';
 import { wordingIn } from './debriefWording';
 import { html, type Markup } from './html';
 

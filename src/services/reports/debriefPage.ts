@@ -1,18 +1,16 @@
-import type { Chart } from '@/services/debrief/chart';
-import { chartOf } from '@/services/debrief/chartLayout';
 import type { CheckResult, Verdict } from '@/services/debrief/checkResult';
-import type { ChannelDebrief, Debrief } from '@/services/debrief/debrief';
+import type { Debrief } from '@/services/debrief/debrief';
 import type { Severity } from '@/services/debrief/finding';
 import { describeEvent } from '@/services/i18n/describeEvent';
 import type { Locale } from '@/services/i18n/locale';
-import { shownMl } from '@/services/pump/volume';
 import type { Check } from '@/services/scenario/checkSchema';
 import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { SessionEvent } from '@/services/session/eventLog';
 import { joinFacts } from '@/utils/joinFacts';
 
+import { channelPage, type ChannelPage } from './channelPage';
 import { describeCheck } from './checkWords';
-import { alarmsTable, truthsTable, type Table } from './debriefTables';
+import { alarmsTable, type Table } from './debriefTables';
 import { capitalised, wordingIn } from './debriefWording';
 import { describeEvidence } from './evidenceWords';
 import { describeFinding } from './findingWords';
@@ -41,19 +39,6 @@ export interface CheckLine {
   evidence: string;
 }
 
-export interface ChannelPage {
-  title: string;
-  reached: string;
-  tables: (Table & { disagree: boolean })[];
-  /** Null for a run in which no time passed. */
-  timeline: {
-    title: string;
-    /** The line in words, for a screen reader. */
-    summary: string;
-    draw: (size: { width: number; plotHeight: number }) => Chart;
-  } | null;
-}
-
 /** A debrief in words. The screen and the printed page both show this. */
 export interface DebriefPage {
   title: string;
@@ -78,8 +63,6 @@ export interface EventLine {
   at: string;
   text: string;
 }
-
-const LEVELS_READ_OUT = 12;
 
 export function eventLine(event: SessionEvent, locale: Locale): EventLine {
   const at = wordingIn(locale).clock(event.pumpMs);
@@ -164,41 +147,9 @@ function figuresOf({ figures }: Debrief, locale: Locale): DebriefPage['figures']
   ];
 }
 
-function timelinePage(
-  channel: ChannelDebrief,
-  { paces }: Debrief,
-  locale: Locale,
-): ChannelPage['timeline'] {
-  if (paces.length === 0) return null;
-  const { pageText: t, format, clock, duration } = wordingIn(locale);
-  const title = t(channel.unit === 'mL/h' ? 'chart.rate' : 'chart.dose', {
-    unit: format.unit(channel.unit),
-  });
-  const levels = channel.levels
-    .filter((level, index, all) => level.delivered !== all[index - 1]?.delivered)
-    .slice(0, LEVELS_READ_OUT)
-    .map(({ delivered, fromMs }) =>
-      t('chart.level', { value: delivered ?? t('band.bolus'), at: clock(fromMs) }),
-    );
-  return {
-    title,
-    summary: t('chart.summary', { title, levels: levels.join('; ') }),
-    draw: (size) =>
-      chartOf(channel, paces, size, {
-        number: format.number,
-        time: duration,
-        band: (kind) => t(`band.${kind}`),
-        mark: (kind) => t(`mark.${kind}`),
-        ordered: t('ordered'),
-        delivered: t('delivered'),
-      }),
-  };
-}
-
 export function debriefPage(debrief: Debrief, facts: SessionFacts, locale: Locale): DebriefPage {
-  const { pageText: t, term, format } = wordingIn(locale);
+  const { pageText: t, format } = wordingIn(locale);
   const { scenario, channels, alarms, findings, moments } = debrief;
-  const patient = scenario?.initialState.patient ?? null;
   const lines = scenario ? debrief.checks.map((result) => checkLine(result, scenario, locale)) : [];
   const checks = lines.filter(({ check }) => check.kind !== 'observed');
   const tally = (verdict: Verdict): number =>
@@ -210,15 +161,7 @@ export function debriefPage(debrief: Debrief, facts: SessionFacts, locale: Local
     isEmpty: !scenario && [channels, alarms, findings, moments].every(({ length }) => length === 0),
     findings: findingLines(debrief, locale),
     figures: figuresOf(debrief, locale),
-    channels: channels.map((channel) => ({
-      title: term('channel', { slot: channel.slot }),
-      reached: t('reached', { volume: format.quantity(shownMl(channel.delivered), 'mL') }),
-      tables: channel.truths.map((truths) => ({
-        ...truthsTable(truths, patient, locale),
-        disagree: truths.disagree,
-      })),
-      timeline: timelinePage(channel, debrief, locale),
-    })),
+    channels: channels.map((channel) => channelPage(channel, debrief, locale)),
     alarms: alarmsTable(alarms, locale),
     checks,
     score: t('score', { met: tally('met'), judged: tally('met') + tally('notMet') }),

@@ -9,7 +9,7 @@ import type { Patient } from '@/services/pump/orderSchema';
 import { joinFacts } from '@/utils/joinFacts';
 
 import { secondsInWords } from './checkWords';
-import { wordingIn } from './debriefWording';
+import { nameOnLabel, wordingIn } from './debriefWording';
 
 export interface Cell {
   /** Empty where the column has nothing to say. */
@@ -38,8 +38,6 @@ function cell(text?: string | null | false, differs = false): Cell {
 function drugRows(truths: Truths, locale: Locale): TableRow[] {
   const { pageText: t, term, format } = wordingIn(locale);
   const { ordered, hanging, program, delivered, mismatches } = truths;
-  const name = (label: DrugLabel | null): string =>
-    label ? format.text(label.name) : term('unnamedFluid');
   const strength = (label: DrugLabel | null): string | null =>
     label?.concentrationUnit ? format.strength(label) : null;
   const isOff = (field: Mismatch['field']): boolean => mismatches.some((m) => m.field === field);
@@ -48,9 +46,12 @@ function drugRows(truths: Truths, locale: Locale): TableRow[] {
       head: t('drug'),
       cells: [
         cell(ordered && format.text(ordered.prescription.drugName)),
-        cell(name(hanging), ordered?.rateMlH === null),
-        cell(program.drug ? name(program.drug) : term('basicInfusion'), isOff('drug')),
-        cell(name(delivered.label), truths.isWrongDrug),
+        cell(nameOnLabel(hanging, locale), ordered?.rateMlH === null),
+        cell(
+          program.drug ? nameOnLabel(program.drug, locale) : term('basicInfusion'),
+          isOff('drug'),
+        ),
+        cell(nameOnLabel(delivered.label, locale), truths.isWrongDrug),
       ],
     },
     {

@@ -1,3 +1,4 @@
+import type { DrugLabel } from '@/services/clinical/label';
 import { formatter } from '@/services/i18n/format';
 import { oncePerLocale, type Locale } from '@/services/i18n/locale';
 import { actionMessages } from '@/services/i18n/messages/actions';
@@ -31,6 +32,11 @@ export function capitalised(text: string): string {
   const [firstWord = ''] = text.split(' ');
   if (firstWord !== firstWord.toLowerCase()) return text;
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function nameOnLabel(label: DrugLabel | null, locale: Locale): string {
+  const { format, term } = wordingIn(locale);
+  return label ? format.text(label.name) : term('unnamedFluid');
 }
 
 /** `the pump had 154 kg for a 70 kg patient` */

@@ -1,4 +1,3 @@
-import type { DrugLabel } from '@/services/clinical/label';
 import type { CheckResult } from '@/services/debrief/checkResult';
 import type { DoseFinding, Extent, Finding, FindingDetail } from '@/services/debrief/finding';
 import type { GapCause } from '@/services/debrief/gaps';
@@ -12,18 +11,13 @@ import { MS_PER_SECOND } from '@/services/pump/clock';
 import { roundSignificant } from '@/utils/ratio';
 
 import { describeCheck, type CheckContext } from './checkWords';
-import { capitalised, mismatchClause, wordingIn } from './debriefWording';
+import { capitalised, mismatchClause, nameOnLabel, wordingIn } from './debriefWording';
 import { describeEvidence } from './evidenceWords';
 
 /** The finding itself, and then what more there is to say. None has a full stop yet. */
 type Sentences = [string, ...(string | false | null)[]];
 
 const NO_SCENARIO: CheckContext = { drugs: [], steps: [] };
-
-function nameOf(label: DrugLabel | null, locale: Locale): string {
-  const { format, term } = wordingIn(locale);
-  return label ? format.text(label.name) : term('unnamedFluid');
-}
 
 function lasted(ms: number, locale: Locale): string | false {
   const { findingText: t, duration } = wordingIn(locale);
@@ -74,7 +68,7 @@ function orderSentences(
   const order = prescriptionInWords(detail.prescription, locale);
   switch (detail.code) {
     case 'wrongDrug': {
-      const ran = { given: nameOf(detail.label, locale), delivered: amount(detail.delivered) };
+      const ran = { given: nameOnLabel(detail.label, locale), delivered: amount(detail.delivered) };
       const form = detail.isOld ? 'wrongDrug.old' : 'wrongDrug';
       return [t(form, { ...ran, drug, order }), lasted(detail.ms, locale)];
     }
@@ -136,7 +130,7 @@ function sentencesOf(finding: Finding, context: CheckContext, locale: Locale): S
     case 'wrongBag':
     case 'unordered': {
       const volume = format.quantity(detail.volumeMl, 'mL');
-      const ran = { volume, given: nameOf(detail.label, locale) };
+      const ran = { volume, given: nameOnLabel(detail.label, locale) };
       if (detail.code === 'unordered')
         return [t(detail.isBolus ? 'unordered.bolus' : 'unordered', ran)];
       return [
@@ -148,12 +142,15 @@ function sentencesOf(finding: Finding, context: CheckContext, locale: Locale): S
     case 'gap':
       if (detail.cause === 'holdEnded') {
         return [
-          t('gap.afterHold', { given: nameOf(detail.label, locale), time: duration(detail.ms) }),
+          t('gap.afterHold', {
+            given: nameOnLabel(detail.label, locale),
+            time: duration(detail.ms),
+          }),
         ];
       }
       return [
         t(detail.open && detail.ms < MS_PER_SECOND ? 'gap.now' : 'gap', {
-          given: nameOf(detail.label, locale),
+          given: nameOnLabel(detail.label, locale),
           count: detail.times,
           time: duration(Math.max(detail.ms, MS_PER_SECOND)),
         }),
@@ -169,7 +166,7 @@ function sentencesOf(finding: Finding, context: CheckContext, locale: Locale): S
       return [t(detail.silenced ? 'alarmLeft.silenced' : 'alarmLeft.ignored', { alarm })];
     }
     case 'check':
-      return checkSentences(detail.result, nameOf(detail.label, locale), context, locale);
+      return checkSentences(detail.result, nameOnLabel(detail.label, locale), context, locale);
     default:
       return [
         t(detail.code, { drug: format.text(detail.drugName) }),

@@ -1,6 +1,7 @@
+import { NO_LIMITS } from '@/services/clinical/limits';
+
 import { careArea, idle, libraryDrug, minutes, running } from '../../support/bedside';
 
-const noLimits = { hardMin: null, softMin: null, softMax: null, hardMax: null };
 const norepinephrine = { ...libraryDrug('ICU:norepinephrine-4mg'), hardMin: null, softMin: null };
 const pressor = () => running({ drug: norepinephrine, weightKg: 80, dose: 0.1 });
 
@@ -74,7 +75,7 @@ test.each([
   [2500, 'mcg', 0.1, 'mg/h', 10],
 ])('%p %s in 250 mL at %p %s runs at %p mL/h', (amount, unit, dose, doseUnit, rateMlH) => {
   const strength = { concentrationAmount: amount, concentrationUnit: unit };
-  const drug = { ...norepinephrine, ...noLimits, ...strength, doseUnit };
+  const drug = { ...norepinephrine, ...NO_LIMITS, ...strength, doseUnit };
   expect(running({ drug, dose }).channel('A').rateMlH).toBe(rateMlH);
 });
 
