@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import type { Drawing, Ink } from '@/services/debrief/chart';
+import type { Drawing, Ink } from '@/services/debrief/chart/chart';
 
 import { colors, fonts } from '../theme';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { Chart, Pin } from '@/services/debrief/chart';
+import type { Chart, Pin } from '@/services/debrief/chart/chart';
 
 import { colors, radius, space, TOUCH_TARGET } from '../theme';
 import { Row } from '../ui/Row';

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { TONE_ICONS } from '@/components/ui/toneIcons';
-import type { Severity } from '@/services/debrief/finding';
+import type { Severity } from '@/services/debrief/findings/finding';
 import { useTranslator } from '@/services/i18n/hooks';
 import { debriefMessages } from '@/services/i18n/messages/debrief';
 import type { DebriefPage, FindingLine } from '@/services/reports/debriefPage';

@@ -4,23 +4,23 @@ import type { Scenario } from '@/services/scenario/scenarioShape';
 import type { SessionEvent } from '@/services/session/eventLog';
 import { sumOf } from '@/utils/sumOf';
 
-import { tally } from './actionChecks';
 import type { AlarmResponse } from './alarmResponses';
-import { channelFindings } from './channelFindings';
-import type { CheckResult } from './checkResult';
-import { judgeChecks, ratingsOf } from './checks';
-import { conductFindings } from './conductFindings';
-import { volumeDelivered } from './deliveryChecks';
-import { worstFirst, type Finding, type FindingDetail } from './finding';
-import { allGaps, gapFindings } from './gapFindings';
+import { markedMoments, marksOn, type Mark } from './chart/marks';
+import { pacesOf, type Pace } from './chart/timeAxis';
+import { timelineOf, type Timeline } from './chart/timeline';
+import { tally } from './checks/actionChecks';
+import type { CheckResult } from './checks/checkResult';
+import { judgeChecks, ratingsOf } from './checks/checks';
+import { volumeDelivered } from './checks/deliveryChecks';
+import { channelFindings } from './findings/channelFindings';
+import { conductFindings } from './findings/conductFindings';
+import { worstFirst, type Finding, type FindingDetail } from './findings/finding';
+import { allGaps, gapFindings } from './findings/gapFindings';
+import { orderFindings } from './findings/orderFindings';
 import type { Gap } from './gaps';
-import { markedMoments, marksOn, type Mark } from './marks';
-import { orderFindings } from './orderFindings';
 import { readRun, type Ending, type Run } from './run';
 import { hasCode } from './standingEvents';
 import { lengthMs } from './stretches';
-import { pacesOf, type Pace } from './timeAxis';
-import { timelineOf, type Timeline } from './timeline';
 import { truthsOf, type Truths } from './truths';
 
 export interface ChannelDebrief extends Timeline {

@@ -4,7 +4,7 @@ import { isWeightBased, type DoseUnit } from '@/services/clinical/units';
 import { doseUnitOf } from '@/services/pump/program';
 import type { Exact } from '@/utils/ratio';
 
-import type { Quantity } from './finding';
+import type { Quantity } from './findings/finding';
 import { activeProgram, flowingLabel, PLAIN_FLUID } from './flow';
 import type { Run } from './run';
 import type { ChannelState } from './stretches';

@@ -6,8 +6,8 @@ import { deliveredDose, orderedRate } from '@/services/pump/orders';
 import type { Program } from '@/services/pump/program';
 import type { SegmentKind, Slot, SyringeSize } from '@/services/pump/slots';
 
-import { phasesAtOldRate } from './doseFindings';
-import type { Quantity } from './finding';
+import { phasesAtOldRate } from './findings/doseFindings';
+import type { Quantity } from './findings/finding';
 import {
   activeProgram,
   flowingLabel,

@@ -1,7 +1,7 @@
 import { doseFromVolume, minutesAtRate, roundDose } from '@/services/clinical/dose';
 import { isSameDrug } from '@/services/clinical/label';
-import type { CheckResult, Difference } from '@/services/debrief/checkResult';
-import { judgeChecks } from '@/services/debrief/checks';
+import type { CheckResult, Difference } from '@/services/debrief/checks/checkResult';
+import { judgeChecks } from '@/services/debrief/checks/checks';
 import { activeProgram, flowingLabel, shareOf } from '@/services/debrief/flow';
 import { readRun } from '@/services/debrief/run';
 import { hasCode } from '@/services/debrief/standingEvents';

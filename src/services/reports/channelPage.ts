@@ -1,5 +1,5 @@
-import type { Chart } from '@/services/debrief/chart';
-import { chartOf } from '@/services/debrief/chartLayout';
+import type { Chart } from '@/services/debrief/chart/chart';
+import { chartOf } from '@/services/debrief/chart/chartLayout';
 import type { ChannelDebrief, Debrief } from '@/services/debrief/debrief';
 import type { Locale } from '@/services/i18n/locale';
 import { shownMl } from '@/services/pump/volume';

@@ -1,4 +1,4 @@
-import type { Drawing, Ink, Pin } from '@/services/debrief/chart';
+import type { Drawing, Ink, Pin } from '@/services/debrief/chart/chart';
 import type { Locale } from '@/services/i18n/locale';
 
 import type { ChannelPage } from './channelPage';

@@ -1,4 +1,4 @@
-import type { CheckOf } from '@/services/debrief/checkResult';
+import type { CheckOf } from '@/services/debrief/checks/checkResult';
 import type { Locale } from '@/services/i18n/locale';
 import type { Slot } from '@/services/pump/slots';
 import type { Check, Moment } from '@/services/scenario/checkSchema';

@@ -1,6 +1,6 @@
-import type { CheckResult, Verdict } from '@/services/debrief/checkResult';
+import type { CheckResult, Verdict } from '@/services/debrief/checks/checkResult';
 import type { Debrief } from '@/services/debrief/debrief';
-import type { Severity } from '@/services/debrief/finding';
+import type { Severity } from '@/services/debrief/findings/finding';
 import { describeEvent } from '@/services/i18n/describeEvent';
 import type { Locale } from '@/services/i18n/locale';
 import type { Check } from '@/services/scenario/checkSchema';

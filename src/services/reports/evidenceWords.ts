@@ -3,7 +3,7 @@ import type {
   Evidence,
   Judgement,
   UnmatchedOrder,
-} from '@/services/debrief/checkResult';
+} from '@/services/debrief/checks/checkResult';
 import type { Locale } from '@/services/i18n/locale';
 import { MS_PER_SECOND } from '@/services/pump/clock';
 

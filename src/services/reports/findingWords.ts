@@ -1,5 +1,10 @@
-import type { CheckResult } from '@/services/debrief/checkResult';
-import type { DoseFinding, Extent, Finding, FindingDetail } from '@/services/debrief/finding';
+import type { CheckResult } from '@/services/debrief/checks/checkResult';
+import type {
+  DoseFinding,
+  Extent,
+  Finding,
+  FindingDetail,
+} from '@/services/debrief/findings/finding';
 import type { GapCause } from '@/services/debrief/gaps';
 import {
   breachInWords,

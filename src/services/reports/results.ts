@@ -1,4 +1,4 @@
-import type { CheckResult } from '@/services/debrief/checkResult';
+import type { CheckResult } from '@/services/debrief/checks/checkResult';
 import type { Locale } from '@/services/i18n/locale';
 import { historyMessages } from '@/services/i18n/messages/history';
 import { translator } from '@/services/i18n/translator';

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RatingButtons } from '@/components/form/RatingButtons';
 import { space } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
-import { ratingsOf } from '@/services/debrief/checks';
+import { ratingsOf } from '@/services/debrief/checks/checks';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { panelMessages } from '@/services/i18n/messages/panel';
 import { useLive, useSession } from '@/services/runtime/hooks';

@@ -1,4 +1,4 @@
-import { judgeChecks, ratingsOf } from '@/services/debrief/checks';
+import { judgeChecks, ratingsOf } from '@/services/debrief/checks/checks';
 import { readRun } from '@/services/debrief/run';
 import type { Session } from '@/services/records/sessionSchema';
 import type { SessionResult } from '@/services/reports/results';

@@ -2,11 +2,11 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '@/services/pump/clock';
 import { SLOTS, type Slot } from '@/services/pump/slots';
 import { groupBy } from '@/utils/groupBy';
 
+import { flowingLabel } from '../flow';
+import { gapsOf, type Gap } from '../gaps';
+import type { Run } from '../run';
+import { lengthMs, totalMs, type ChannelState } from '../stretches';
 import type { Finding, Severity } from './finding';
-import { flowingLabel } from './flow';
-import { gapsOf, type Gap } from './gaps';
-import type { Run } from './run';
-import { lengthMs, totalMs, type ChannelState } from './stretches';
 
 /** Where no Gap check sets a limit, a stop that outlasts a SILENCE is worth talking about. */
 const LONG_GAP_MS = 2 * MS_PER_MINUTE;

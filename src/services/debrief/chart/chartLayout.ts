@@ -1,3 +1,4 @@
+import type { ChannelDebrief } from '../debrief';
 import {
   box,
   captionWidth,
@@ -9,7 +10,6 @@ import {
 } from './chart';
 import { axesOf, valueTicks } from './chartAxes';
 import { kindsAmong, PIN_SPACING, pinShapes, pinsOf, signOf } from './chartPins';
-import type { ChannelDebrief } from './debrief';
 import { positionOf, type Pace } from './timeAxis';
 import type { Band, Level } from './timeline';
 

@@ -5,11 +5,11 @@ import { NO_TEXT } from '@/utils/bilingual';
 import { groupBy, type Group } from '@/utils/groupBy';
 import { sumOf } from '@/utils/sumOf';
 
+import { activeProgram, flowingLabel, roleOf, standingAt } from '../flow';
+import type { Run } from '../run';
+import { missesSecondary, totalMs, type ChannelState } from '../stretches';
+import { isSameQuantity, shownDoseOf, trueDose } from '../trueDose';
 import type { Extent, Finding } from './finding';
-import { activeProgram, flowingLabel, roleOf, standingAt } from './flow';
-import type { Run } from './run';
-import { missesSecondary, totalMs, type ChannelState } from './stretches';
-import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
 
 /** One channel through one stretch in which its fluid flowed. */
 interface Flowing {

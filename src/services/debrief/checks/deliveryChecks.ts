@@ -4,13 +4,13 @@ import type { SegmentKind, Slot } from '@/services/pump/slots';
 import { fromMl, toMl, type Volume } from '@/services/pump/volume';
 import { sumOf } from '@/utils/sumOf';
 
+import type { Course, Phase } from '../courses';
+import { HIGHEST_SHARE, isDelivering, roundShare } from '../flow';
+import { gapsOf } from '../gaps';
+import { deadlineOf, type Deadline } from '../moments';
+import type { Run } from '../run';
+import { lengthMs, totalMs } from '../stretches';
 import { metIf, notReached, type CheckOf, type Judgement } from './checkResult';
-import type { Course, Phase } from './courses';
-import { HIGHEST_SHARE, isDelivering, roundShare } from './flow';
-import { gapsOf } from './gaps';
-import { deadlineOf, type Deadline } from './moments';
-import type { Run } from './run';
-import { lengthMs, totalMs } from './stretches';
 
 const VOLUME_TOLERANCE = fromMl(0.1);
 

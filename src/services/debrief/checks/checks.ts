@@ -1,13 +1,13 @@
 import type { Check } from '@/services/scenario/checkSchema';
 import type { SessionEvent } from '@/services/session/eventLog';
 
+import type { Run } from '../run';
+import { hasCode } from '../standingEvents';
 import { judgeAction, judgeCount, judgeSequence } from './actionChecks';
 import { metIf, type CheckResult, type Judgement } from './checkResult';
 import { judgeExcess, judgeGap, judgeVolume } from './deliveryChecks';
 import { judgeSetAsOrdered } from './orderCheck';
-import type { Run } from './run';
 import { judgeSet } from './setCheck';
-import { hasCode } from './standingEvents';
 
 /** The instructor's latest rating of each observed check. */
 type Ratings = ReadonlyMap<string, boolean | null>;

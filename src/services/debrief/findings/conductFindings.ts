@@ -1,11 +1,11 @@
 import { groupBy } from '@/utils/groupBy';
 
-import type { CheckResult } from './checkResult';
+import type { CheckResult } from '../checks/checkResult';
+import { flowingLabel } from '../flow';
+import type { Run } from '../run';
+import type { Slip } from '../slips';
+import { hasCode, type EventOf } from '../standingEvents';
 import type { Finding, Severity } from './finding';
-import { flowingLabel } from './flow';
-import type { Run } from './run';
-import type { Slip } from './slips';
-import { hasCode, type EventOf } from './standingEvents';
 
 type Place = Pick<Finding, 'atMs' | 'slots'>;
 

@@ -6,10 +6,10 @@ import { shownDose, type Program } from '@/services/pump/program';
 import type { ChannelReading } from '@/services/pump/reading';
 import { compare, roundHalfUp, type Ratio } from '@/utils/ratio';
 
+import { flowingLabel, unnamedFluid } from '../flow';
+import type { Run } from '../run';
+import { hasCode } from '../standingEvents';
 import type { CheckOf } from './checkResult';
-import { flowingLabel, unnamedFluid } from './flow';
-import type { Run } from './run';
-import { hasCode } from './standingEvents';
 
 /** Nurses are taught to round a rate to a tenth, and a fast one to a whole mL/h. */
 const TAUGHT_ROUNDINGS = [

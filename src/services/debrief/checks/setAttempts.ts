@@ -5,9 +5,9 @@ import type { ChannelReading } from '@/services/pump/reading';
 import type { SessionEvent } from '@/services/session/eventLog';
 import { roundHalfUp, subtract } from '@/utils/ratio';
 
+import type { Run } from '../run';
 import { isSetAsOrdered } from './asOrdered';
 import type { CheckOf, Difference } from './checkResult';
-import type { Run } from './run';
 
 export type SetCheck = CheckOf<'set'>;
 

@@ -4,13 +4,13 @@ import { orderedRate } from '@/services/pump/orders';
 import { doseUnitOf } from '@/services/pump/program';
 import type { Slot } from '@/services/pump/slots';
 
-import { isGivenInFull, type Phase } from './courses';
-import { isOrderedStop } from './expectations';
-import { flowingLabel, unnamedFluid } from './flow';
-import type { Gap } from './gaps';
-import type { Run } from './run';
-import { missesSecondary, type ChannelState } from './stretches';
-import { doseAt } from './trueDose';
+import { isGivenInFull, type Phase } from '../courses';
+import { isOrderedStop } from '../expectations';
+import { flowingLabel, unnamedFluid } from '../flow';
+import type { Gap } from '../gaps';
+import type { Run } from '../run';
+import { missesSecondary, type ChannelState } from '../stretches';
+import { doseAt } from '../trueDose';
 
 export interface Level {
   fromMs: number;

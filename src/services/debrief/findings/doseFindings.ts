@@ -5,14 +5,14 @@ import { groupBy, type Group } from '@/utils/groupBy';
 import { divide, multiply } from '@/utils/ratio';
 import { sumOf } from '@/utils/sumOf';
 
-import type { CheckResult } from './checkResult';
-import { isGivenInFull, type Course, type Phase } from './courses';
-import { isDeclined } from './expectations';
+import type { CheckResult } from '../checks/checkResult';
+import { isGivenInFull, type Course, type Phase } from '../courses';
+import { isDeclined } from '../expectations';
+import { flowingLabel, isFromWrongBag } from '../flow';
+import type { Run } from '../run';
+import { totalMs, type ChannelState } from '../stretches';
+import { isSameQuantity, shownDoseOf, trueDose } from '../trueDose';
 import type { DoseFinding, Extent, Finding, Severity } from './finding';
-import { flowingLabel, isFromWrongBag } from './flow';
-import type { Run } from './run';
-import { totalMs, type ChannelState } from './stretches';
-import { isSameQuantity, shownDoseOf, trueDose } from './trueDose';
 
 /** Nobody carries out an order at once. Up to this long, the old rate is no finding. */
 export const TIME_TO_FOLLOW_MS = 5 * MS_PER_MINUTE;

@@ -1,7 +1,7 @@
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/services/pump/clock';
 
+import { lengthMs } from '../stretches';
 import { captionWidth, type Caption, type ChartWords, type Frame, type Shape } from './chart';
-import { lengthMs } from './stretches';
 import type { Pace } from './timeAxis';
 
 const HOUR_MS = 60 * MS_PER_MINUTE;

@@ -1,13 +1,13 @@
 import { roundDose } from '@/services/clinical/dose';
 
-import type { CheckResult } from './checkResult';
-import { isGivenInFull, type Course, type Phase } from './courses';
+import type { CheckResult } from '../checks/checkResult';
+import { isGivenInFull, type Course, type Phase } from '../courses';
+import { isDeclined, isOrderedStop } from '../expectations';
+import { believedSegment, HIGHEST_SHARE, roundShare } from '../flow';
+import type { Run } from '../run';
+import { totalMs } from '../stretches';
 import { doseFindings, phasesAtOldRate, TIME_TO_FOLLOW_MS } from './doseFindings';
-import { isDeclined, isOrderedStop } from './expectations';
 import type { Finding, FindingDetail, Severity } from './finding';
-import { believedSegment, HIGHEST_SHARE, roundShare } from './flow';
-import type { Run } from './run';
-import { totalMs } from './stretches';
 
 function about(course: Course, severity: Severity, detail: FindingDetail): Finding {
   return { severity, atMs: course.atMs, slots: course.prescription.slots, detail };

@@ -2,8 +2,8 @@ import type { ClockSpeed } from '@/services/pump/clock';
 import type { SessionEvent } from '@/services/session/eventLog';
 import { sumOf } from '@/utils/sumOf';
 
-import { hasCode } from './standingEvents';
-import { lengthMs } from './stretches';
+import { hasCode } from '../standingEvents';
+import { lengthMs } from '../stretches';
 
 /** A span of pump time at one clock speed, and its place on an axis that runs from 0 to 1. */
 export interface Pace {

@@ -2,18 +2,18 @@ import { roundDose, roundRate } from '@/services/clinical/dose';
 import { orderedRate } from '@/services/pump/orders';
 import { multiply } from '@/utils/ratio';
 
-import { metIf, notReached, type Judgement, type UnmatchedOrder } from './checkResult';
-import type { Course } from './courses';
+import type { Course } from '../courses';
 import {
   dryWindows,
   hadNoTime,
   isDeclined,
   isOrderedStop,
   LEAST_TIME_TO_ANSWER_MS,
-} from './expectations';
-import { isDelivering, unnamedFluid } from './flow';
-import type { Run } from './run';
-import type { ChannelState } from './stretches';
+} from '../expectations';
+import { isDelivering, unnamedFluid } from '../flow';
+import type { Run } from '../run';
+import type { ChannelState } from '../stretches';
+import { metIf, notReached, type Judgement, type UnmatchedOrder } from './checkResult';
 
 /** A primary that waits behind a bolus or a secondary is judged by what it is set to. */
 function isSetAsOrdered({ prescription }: Course, { reading, weightKg }: ChannelState): boolean {

@@ -1,10 +1,10 @@
 import type { SessionEvent } from '@/services/session/eventLog';
 
+import { countsFrom, deadlineOf, wasHurried, type Deadline } from '../moments';
+import type { Run } from '../run';
+import { hasCode } from '../standingEvents';
 import { metIf, notReached, type Judgement } from './checkResult';
-import { countsFrom, deadlineOf, wasHurried, type Deadline } from './moments';
-import type { Run } from './run';
 import { attemptsAt, type Attempt, type SetCheck } from './setAttempts';
-import { hasCode } from './standingEvents';
 
 /** The orders for the check's channel and segment that came by its deadline. */
 function ordersBy(run: Run, { slot, segment }: SetCheck, dueMs: number): SessionEvent[] {

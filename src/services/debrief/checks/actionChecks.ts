@@ -2,11 +2,11 @@ import type { Slot } from '@/services/pump/slots';
 import type { LearnerAction } from '@/services/scenario/learnerActions';
 import type { SessionEvent } from '@/services/session/eventLog';
 
-import type { AlarmResponse } from './alarmResponses';
+import type { AlarmResponse } from '../alarmResponses';
+import { hadNoTime } from '../expectations';
+import { countsFrom, deadlineOf, wasHurried } from '../moments';
+import type { Run } from '../run';
 import { metIf, notReached, type CheckOf, type Judgement } from './checkResult';
-import { hadNoTime } from './expectations';
-import { countsFrom, deadlineOf, wasHurried } from './moments';
-import type { Run } from './run';
 
 /** The actions that have nothing left to do once the instructor has cleared an alarm's cause. */
 const FIXES: readonly LearnerAction[] = [

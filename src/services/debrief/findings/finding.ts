@@ -7,8 +7,8 @@ import type { Prescription } from '@/services/pump/orderSchema';
 import type { Slot } from '@/services/pump/slots';
 import type { Bilingual } from '@/utils/bilingual';
 
-import type { CheckResult } from './checkResult';
-import type { GapCause } from './gaps';
+import type { CheckResult } from '../checks/checkResult';
+import type { GapCause } from '../gaps';
 
 /** Worst first. An `error` reached the patient; a `risk` is a habit that could have. */
 export const SEVERITIES = ['error', 'risk', 'caught', 'note', 'good'] as const;
