@@ -4,7 +4,7 @@ import { pass } from './time';
 
 type Role = Parameters<Page['getByRole']>[0];
 
-interface Point {
+export interface Point {
   x: number;
   y: number;
 }
