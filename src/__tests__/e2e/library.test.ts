@@ -6,7 +6,7 @@ import { openWithDatabase, takeDatabase } from './support/database';
 import { openLibrary } from './support/importing';
 import { cutOffTexts, doubleText } from './support/largeText';
 import { axeViolations } from './support/look';
-import { tap, tapLabel } from './support/touch';
+import { tapLabel } from './support/touch';
 
 const field = (page, name) => page.getByRole('textbox', { name: new RegExp(`^${name}( \\(|$)`) });
 

@@ -55,7 +55,7 @@ describe("the pump's drug list", () => {
 
   test("takes a scenario's own copies, whatever became of the library's", async () => {
     const bedside = await liveBedside();
-    const { library, session } = bedside.runtime;
+    const { session } = bedside.runtime;
     const scenario = builtInScenario('septic-shock');
     const [edited, deleted] = scenario.drugs;
     await bedside.runtime.storage.commit({ drugs: [{ ...edited, diluentMl: 7 }] });
