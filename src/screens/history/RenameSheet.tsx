@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { TextField } from '@/components/form/TextField';
-import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
-import { Sheet } from '@/components/overlay/Sheet';
-import { useDiscardQuestion } from '@/components/overlay/useDiscardQuestion';
+import { FormSheet } from '@/components/overlay/FormSheet';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { historyMessages } from '@/services/i18n/messages/history';
@@ -22,8 +20,6 @@ export function RenameSheet({
   const history = useHistory();
   const [label, setLabel] = useState(session.label);
   const [hasFailed, setHasFailed] = useState(false);
-  const [isLeaving, setIsLeaving] = useState(false);
-  const discardQuestion = useDiscardQuestion();
   const isTooLong = label.trim().length > MAX_LABEL_LENGTH;
 
   const save = async (): Promise<void> => {
@@ -34,9 +30,10 @@ export function RenameSheet({
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={t('renameTitle')}
-      onClose={label === session.label ? onClose : () => setIsLeaving(true)}
+      isChanged={label !== session.label}
+      onClose={onClose}
       error={hasFailed ? common('saveFailed') : undefined}
       actions={[
         { label: common('cancel'), onPress: onClose },
@@ -53,12 +50,6 @@ export function RenameSheet({
         autoFocus
         optional
       />
-      {isLeaving && (
-        <ConfirmDialog
-          {...discardQuestion}
-          onAnswer={(discards) => (discards ? onClose() : setIsLeaving(false))}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { sampleHistory } from '@dev/sampleHistory';
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
 import { press, type } from '@/__tests__/support/controls';
@@ -23,6 +23,20 @@ test('a failed rename keeps what was typed, and the next try shows in the list',
   expect(screen.getByText('Could not save — try again')).toBeOnTheScreen();
   await press('Save');
   expect(rows()[0]).toHaveTextContent('Wrong weight entered11:00 · Night shift');
+});
+
+test('closing a changed rename asks, and discarding leaves the name as it was', async () => {
+  await openHistory();
+  await press(/^Rename: Wrong weight entered \(Group 3/);
+  await type(/Learner or group/, 'Night shift');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByLabelText(/Learner or group/)).toHaveDisplayValue('Night shift');
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await waitFor(() => expect(screen.queryByLabelText(/Learner or group/)).toBeNull());
+  expect(rows()[0]).toHaveTextContent(/Group 3/);
 });
 
 test('deleting asks first, and then removes the events too', async () => {

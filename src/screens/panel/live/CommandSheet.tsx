@@ -1,8 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
-import { Sheet } from '@/components/overlay/Sheet';
-import { useDiscardQuestion } from '@/components/overlay/useDiscardQuestion';
+import { FormSheet } from '@/components/overlay/FormSheet';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import type { InstructorCommand } from '@/services/pump/commands';
@@ -36,9 +34,6 @@ export function CommandSheet({
   const t = useTranslator(commonMessages);
   const send = useCommand();
   const [wasTried, setWasTried] = useState(false);
-  const [isLeaving, setIsLeaving] = useState(false);
-  const discardQuestion = useDiscardQuestion();
-  const answer = (discards: boolean): void => (discards ? onClose() : setIsLeaving(false));
   const submit = (): void => {
     if (!command) return setWasTried(true);
     onClose();
@@ -46,17 +41,17 @@ export function CommandSheet({
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={title}
       maxWidth={560}
-      onClose={isChanged ? () => setIsLeaving(true) : onClose}
+      isChanged={isChanged}
+      onClose={onClose}
       actions={[
         { label: t('cancel'), onPress: onClose },
         { label: submitLabel, variant: 'primary', onPress: submit },
       ]}
     >
       {children(wasTried)}
-      {isLeaving && <ConfirmDialog {...discardQuestion} onAnswer={answer} />}
-    </Sheet>
+    </FormSheet>
   );
 }
