@@ -1,5 +1,5 @@
 import { sampleHistory } from '@dev/sampleHistory';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
 import { press, type } from '@/__tests__/support/controls';
@@ -35,7 +35,8 @@ test('closing a changed rename asks, and discarding leaves the name as it was', 
   await press('Close');
   await press('Discard');
   expect(screen.queryByText('Discard your changes?')).toBeNull();
-  await waitFor(() => expect(screen.queryByLabelText(/Learner or group/)).toBeNull());
+  await act(async () => jest.runOnlyPendingTimers());
+  expect(screen.queryByLabelText(/Learner or group/)).toBeNull();
   expect(rows()[0]).toHaveTextContent(/Group 3/);
 });
 
