@@ -33,7 +33,7 @@ test.each([
   ['the rate to a tenth', pressor, { typed: 'rate', rate: 26.3 }],
   ['the time that the bag lasts', pressor, { typed: 'duration', duration: 571 }],
   ['the legal pound', pressor, { weight: 69.9 }],
-  ['0.454 kg to the pound', pressor, { weight: 69.92 }],
+  ['2.205 pounds to the kilogram', pressor, { weight: 69.8 }],
   [
     'the rate that follows from the legal pound',
     pressor,

@@ -1,5 +1,5 @@
 import { minutesAtRate, roundRate } from '@/services/clinical/dose';
-import { isRightWeight, rightWeights } from '@/services/clinical/weight';
+import { rightWeights } from '@/services/clinical/weight';
 import type { Prescription } from '@/services/pump/orderSchema';
 import { orderedRate, prescriptionFor } from '@/services/pump/orders';
 import { shownDose, type Program } from '@/services/pump/program';
@@ -52,9 +52,7 @@ export function isSetAsOrdered(
   const program = reading.programs[segment];
   if (!prescription || !program) return false;
   const label = flowingLabel(reading) ?? unnamedFluid(prescription);
-  const { weightKg } = program;
-  const weights = patient ? rightWeights(patient) : [weightKg];
-  if (patient && weightKg !== null && isRightWeight(weightKg, patient)) weights.push(weightKg);
+  const weights = patient ? rightWeights(patient) : [program.weightKg];
   return weights.some((weight) => {
     const rate = orderedRate(prescription, label, weight);
     return rate !== null && givesRate(program, prescription, rate);
