@@ -3,9 +3,10 @@ import { nextAction } from '@/screens/pump/display/nextAction';
 import { percentDone, secondsLeft } from '@/screens/pump/display/progress';
 import { refusalInWords } from '@/services/i18n/clinicalWords';
 
-import { idle, libraryDrug, minutes } from '../../support/bedside';
+import { idle, libraryDrug, minutes, playing } from '../../support/bedside';
 import { SPAIN, US } from '../../support/locales';
 import { fourChannels, onNorepinephrine, onSaline } from '../../support/scenes';
+import { anExercise, solve } from '../../support/student';
 
 const told = ({ pump }) => Object.values(nextAction(pump)).filter(Boolean).join(' ');
 
@@ -27,6 +28,17 @@ test('the display leads a first-time learner through every step', () => {
   expect(told(bedside.enter())).toBe('ready A');
   expect(told(bedside.press('start'))).toBe('selectToChange');
   expect(told(bedside.press('pause'))).toBe('resume A');
+});
+
+test.each([
+  ['secondary', 'changeSecondary A', 'secondary'],
+  ['bolus', 'stopBolus A', 'stopBolus'],
+])('while a %s runs it names the soft key that acts on it', (skill, words, key) => {
+  const { brief, scenario } = anExercise(skill);
+  const bedside = playing(scenario);
+  solve(bedside, brief);
+  expect(told(bedside)).toBe(words);
+  expect(bedside.softKeys).toContain(key);
 });
 
 test('with two alarms it names the channel that the soft key will fix', () => {

@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { PumpText } from '@/components/pump/PumpText';
 import { colors } from '@/components/theme';
+import { usePracticeKey } from '@/screens/practice/usePracticeKey';
 import { useTranslator } from '@/services/i18n/hooks';
 import { pumpMessages } from '@/services/i18n/messages/pump';
 import { attachedModules } from '@/services/pump/pumpState';
@@ -34,6 +35,7 @@ function Idle(): ReactElement {
   const t = useTranslator(pumpMessages);
   const { activeFigure, body } = useDisplayType();
   const hasModule = useAttachedSlots().length > 0;
+  const offersPractice = usePracticeKey()?.id === 'practice';
   return (
     <View style={styles.idle}>
       {hasModule && (
@@ -44,6 +46,11 @@ function Idle(): ReactElement {
       <PumpText centered size={body} color={colors.displayQuiet}>
         {t(hasModule ? 'noInfusion' : 'noModule')}
       </PumpText>
+      {offersPractice && (
+        <PumpText centered size={body}>
+          {t('tryPractice')}
+        </PumpText>
+      )}
     </View>
   );
 }

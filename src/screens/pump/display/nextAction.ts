@@ -71,6 +71,9 @@ export function nextAction(pump: PumpState): NextAction {
     return { action: keyed.infusion.complete ? needsVtbi : 'resume', slot: keyed.slot };
   }
   if (inDraft) return inDraft;
+  // A tap on the module would open the primary, which is not what the display shows.
+  if (keyed?.infusion?.bolus) return { action: 'stopBolus', slot: keyed.slot };
+  if (keyed?.infusion?.secondary) return { action: 'changeSecondary', slot: keyed.slot };
   if (attachedModules(pump).length === 0) return { action: 'attachModule', slot: null };
   return { action: hasInfusion(pump) ? 'selectToChange' : 'selectChannel', slot: null };
 }
