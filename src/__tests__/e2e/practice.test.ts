@@ -13,6 +13,11 @@ import { openPanel } from './support/panel';
 import { answerByTouch } from './support/practice';
 import { centreOf, tap, tapLabel, tapNumber } from './support/touch';
 
+async function orderCard(page) {
+  const words = await page.getByTestId('practice-order').innerText();
+  return words.replace(/[\n\u00a0]/g, ' ');
+}
+
 async function typeCode(page, code) {
   await tap(page, 'soft-practice');
   await page.getByText(/Start here|Empiece aquí/).waitFor();
@@ -29,8 +34,7 @@ test('a set is finished on a phone in Spanish, across a reload, and prints on on
   await typeCode(page, code);
 
   for (const [index, exercise] of exercises.entries()) {
-    const card = await page.getByTestId('practice-order').innerText();
-    expect(card).toContain(briefInWords(exercise.brief, SPAIN));
+    expect(await orderCard(page)).toContain(briefInWords(exercise.brief, SPAIN));
     expect(await misfits(page)).toEqual([]);
     const slip = typing({ dose: rightFigures(exercise.brief).dose * 10 });
     await answerByTouch(page, exercise, SPAIN, exercise === slipped ? slip : undefined);
@@ -99,7 +103,6 @@ test('the instructor’s code gives another device the orders on the instructor�
 
   const learner = await openPump({ size: 'portrait' });
   await typeCode(learner, code);
-  const card = await learner.getByTestId('practice-order').innerText();
-  expect(card.replaceAll('\n', ' ')).toContain(order);
+  expect(await orderCard(learner)).toContain(order);
   expect(await misfits(learner)).toEqual([]);
 });

@@ -11,11 +11,13 @@ import { practiceFeedbackMessages } from '@/services/i18n/messages/practiceFeedb
 import type { Feedback } from '@/services/practice/feedbackSchema';
 import {
   fieldsInWords,
+  isAboutFigures,
   outcomeInWords,
   slipInWords,
   type FieldWords,
 } from '@/services/reports/practiceFeedbackWords';
-import { answerInWords, briefInWords, givensInWords } from '@/services/reports/practiceOrderWords';
+import { briefInWords, givensInWords } from '@/services/reports/practiceOrderWords';
+import { keepUnits } from '@/utils/keepUnits';
 
 import { VERDICT_TONES } from './verdictTones';
 import { Working } from './Working';
@@ -25,26 +27,22 @@ export function FeedbackView({ feedback }: { feedback: Feedback }): ReactElement
   const locale = useLocale();
   const { brief, verdict, slips } = feedback;
   const fields = fieldsInWords(feedback, locale);
-  // An alarm is about the line, unless the learner changed the program too.
-  const isAboutFigures = brief.skill !== 'alarms' || fields.some(({ correction }) => correction);
+  const showsFigures = isAboutFigures(feedback);
   return (
     <>
       <View>
-        <Text variant="strong">{briefInWords(brief, locale)}</Text>
+        <Text variant="strong">{keepUnits(briefInWords(brief, locale))}</Text>
         <Text variant="caption" tone="quiet">
-          {givensInWords(brief, locale)}
+          {keepUnits(givensInWords(brief, locale))}
         </Text>
       </View>
-      <Banner
-        tone={VERDICT_TONES[verdict]}
-        message={outcomeInWords(feedback, locale) || answerInWords(brief, locale)}
-      />
+      <Banner tone={VERDICT_TONES[verdict]} message={keepUnits(outcomeInWords(feedback, locale))} />
       {slips
         .map((slip) => slipInWords(slip, locale))
         .map(({ title, tip }) => (
           <Banner key={title} tone="info" title={title} message={tip} />
         ))}
-      {isAboutFigures && fields.length > 0 && (
+      {showsFigures && fields.length > 0 && (
         <View>
           <Text variant="heading">{t('fields')}</Text>
           {fields.map((field) => (
@@ -52,7 +50,7 @@ export function FeedbackView({ feedback }: { feedback: Feedback }): ReactElement
           ))}
         </View>
       )}
-      {isAboutFigures && brief.twist !== 'unsafe' && <Working brief={brief} />}
+      {showsFigures && brief.twist !== 'unsafe' && <Working brief={brief} />}
     </>
   );
 }
@@ -69,8 +67,8 @@ function FieldRow({ label, typed, correction }: FieldWords): ReactElement {
         {label}
       </Text>
       <View style={styles.values}>
-        <Text tone={correction ? 'danger' : 'ink'}>{typed}</Text>
-        {correction && <Text variant="strong">{correction}</Text>}
+        <Text tone={correction ? 'danger' : 'ink'}>{keepUnits(typed)}</Text>
+        {correction && <Text variant="strong">{keepUnits(correction)}</Text>}
       </View>
     </View>
   );

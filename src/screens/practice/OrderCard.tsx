@@ -1,9 +1,10 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/components/pump/Announcement';
 import { Touchable } from '@/components/pump/keys/Touchable';
-import { PumpText } from '@/components/pump/PumpText';
+import { PumpText, SMALLEST_TEXT } from '@/components/pump/PumpText';
 import { colors, radius } from '@/components/theme';
 import { useLocale, useTranslator } from '@/services/i18n/hooks';
 import { practiceMessages } from '@/services/i18n/messages/practice';
@@ -15,8 +16,9 @@ import { briefInWords, patientInWords, supplyHint } from '@/services/reports/pra
 import { usePracticeView, usePump } from '@/services/runtime/hooks';
 import type { Origin } from '@/services/runtime/practice/deskState';
 import { useDeskState, usePracticeDesk } from '@/services/runtime/practice/usePractice';
+import { keepUnits } from '@/utils/keepUnits';
 
-import { fitCard, type CardLine } from './cardFit';
+import { fitCard, HELP_MARK_WIDTH, type CardLine } from './cardFit';
 import { useGuide } from './useGuide';
 
 interface Room {
@@ -26,7 +28,10 @@ interface Room {
 
 /** From this height the card is a sheet of paper, only as long as its words. */
 const PAPER_HEIGHT = 160;
-const OWN_TASKS = ['titration', 'secondary', 'bolus', 'alarms', 'findError'] as const;
+/** These begin with another key than a new infusion does. */
+const OWN_OPENINGS = ['titration', 'secondary', 'bolus'] as const;
+
+type Task = (typeof OWN_OPENINGS)[number] | 'air' | 'alarms' | 'findError' | 'start';
 
 /** The order, which stays in view while it is programmed. A tap gives it in full. */
 export function OrderCard(room: Room): ReactElement | null {
@@ -34,7 +39,14 @@ export function OrderCard(room: Room): ReactElement | null {
   return task && <Card {...task} {...room} />;
 }
 
-function useLines(brief: Brief, origin: Origin): CardLine[] {
+function taskOf({ skill, twist }: Brief, isProgramming: boolean): Task {
+  // The display asks only for the air to be cleared, which by itself is a miss.
+  if (twist === 'air') return 'air';
+  if (skill === 'alarms' || skill === 'findError') return skill;
+  return isProgramming ? 'start' : (OWN_OPENINGS.find((each) => each === skill) ?? 'start');
+}
+
+function useLines(brief: Brief, origin: Origin, isPaper: boolean): CardLine[] {
   const t = useTranslator(practiceMessages);
   const locale = useLocale();
   const isOpen = usePracticeView((view) => view.page === 'order');
@@ -44,9 +56,9 @@ function useLines(brief: Brief, origin: Origin): CardLine[] {
     const container = brief.twist === 'lookAlike' && modules[PRACTICE_SLOT].line.primary;
     return container && containerInWords(container, locale);
   });
-  const ownTask = OWN_TASKS.find((skill) => skill === brief.skill);
+  const isProgramming = usePump(({ draft }) => draft?.segment === brief.prescription.segment);
   const urgent = isNotFlowing ? t('task.notFlowing') : guidance;
-  const task = urgent ?? t(`task.${ownTask ?? 'start'}`);
+  const task = urgent ?? t(`task.${taskOf(brief, isProgramming)}`);
   const heading =
     'code' in origin
       ? t('position', { position: origin.position, total: SET_LENGTH })
@@ -54,15 +66,18 @@ function useLines(brief: Brief, origin: Origin): CardLine[] {
   const order = briefInWords(brief, locale);
   useAnnouncement(urgent ?? order);
 
+  const offersHelp = isOpen && !urgent;
+  const supply = keepUnits(chosen || supplyHint(brief, locale));
   const lines: CardLine[] = [
     { text: heading, look: 'note', need: 2 },
-    { text: order, look: 'order', need: 6 },
+    { text: keepUnits(order), look: 'order', need: 6 },
     { text: patientInWords(brief, locale), look: 'fact', need: 1 },
-    { text: chosen || supplyHint(brief, locale), look: 'fact', need: 4 },
+    { text: supply, look: 'fact', need: 4, hasHelpMark: offersHelp && !isPaper },
   ];
   if (!isOpen) return lines;
   lines.push({ text: task, look: 'task', need: urgent ? 5 : 3 });
-  return urgent ? lines : [...lines, { text: t('tapForMore'), look: 'note', need: 0 }];
+  if (offersHelp && isPaper) lines.push({ text: t('tapForMore'), look: 'note', need: 0 });
+  return lines;
 }
 
 const INKS = { order: colors.ink, fact: colors.ink, task: colors.brand, note: colors.quietInk };
@@ -79,7 +94,7 @@ function Card({
   const spacing = isPaper
     ? { paddingHorizontal: 16, paddingVertical: 16, gap: 10 }
     : { paddingHorizontal: 6, paddingVertical: 0, gap: 0 };
-  const lines = fitCard(useLines(brief, origin), {
+  const lines = fitCard(useLines(brief, origin, isPaper), {
     width: width - 2 * spacing.paddingHorizontal - 5,
     height: height - 2 * spacing.paddingVertical - 2,
     gap: spacing.gap,
@@ -91,22 +106,40 @@ function Card({
       onPress={() => desk.show({ kind: 'order', brief })}
       style={[styles.card, spacing, { width }, !isPaper && { height }]}
     >
-      {lines.map(({ text, look, size, count, isCut }, index) => (
-        <PumpText
-          key={index}
-          size={size}
-          weight={WEIGHTS[look]}
-          color={INKS[look]}
-          numberOfLines={isCut ? count : undefined}
-        >
-          {isPaper && look === 'order' ? text.replace(': ', ':\n') : text}
-        </PumpText>
+      {lines.map(({ text, look, size, count, isCut, hasHelpMark }, index) => (
+        <View key={index} style={styles.line}>
+          <PumpText
+            style={styles.words}
+            size={size}
+            weight={WEIGHTS[look]}
+            color={INKS[look]}
+            numberOfLines={isCut ? count : undefined}
+          >
+            {isPaper && look === 'order' ? text.replace(': ', ':\n') : text}
+          </PumpText>
+          {hasHelpMark && <HelpMark />}
+        </View>
       ))}
     </Touchable>
   );
 }
 
+function HelpMark(): ReactElement {
+  const t = useTranslator(practiceMessages);
+  return (
+    <View style={[styles.line, styles.help]}>
+      <CircleQuestionMark size={13} color={colors.quietInk} />
+      <PumpText size={SMALLEST_TEXT} weight="medium" color={colors.quietInk}>
+        {t('help')}
+      </PumpText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+  help: { width: HELP_MARK_WIDTH, justifyContent: 'flex-end', gap: 3 },
   card: {
     justifyContent: 'center',
     borderRadius: radius.md,

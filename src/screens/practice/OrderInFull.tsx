@@ -14,6 +14,7 @@ import {
 } from '@/services/reports/practiceOrderWords';
 import { usePracticeView } from '@/services/runtime/hooks';
 import { useDeskState, usePracticeDesk } from '@/services/runtime/practice/usePractice';
+import { keepUnits } from '@/utils/keepUnits';
 
 /** The order in type that follows the device's text size, and the way out of one that is too hard. */
 export function OrderInFull({ brief }: { brief: Brief }): ReactElement {
@@ -29,11 +30,11 @@ export function OrderInFull({ brief }: { brief: Brief }): ReactElement {
   return (
     <DialogBody readOnly actions={canSkip ? [skip] : undefined}>
       <View>
-        <Text variant="heading">{briefInWords(brief, locale)}</Text>
+        <Text variant="heading">{keepUnits(briefInWords(brief, locale))}</Text>
         <Text>{patientInWords(brief, locale)}</Text>
         <Text>{supplyHint(brief, locale)}</Text>
       </View>
-      {usual && <Text>{usual}</Text>}
+      {usual && <Text>{keepUnits(usual)}</Text>}
       {answerKey && (
         <Text tone="info">{t(answerKey === 'noError' ? 'errorHint' : 'questionHint')}</Text>
       )}

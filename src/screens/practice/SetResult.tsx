@@ -16,6 +16,7 @@ import type { SetRecord } from '@/services/practice/progress';
 import { briefInWords } from '@/services/reports/practiceOrderWords';
 import { setByline, setResultHtml, setScoreInWords } from '@/services/reports/setResultPage';
 import { usePracticeDesk } from '@/services/runtime/practice/usePractice';
+import { keepUnits } from '@/utils/keepUnits';
 
 import { VERDICT_TONES } from './verdictTones';
 
@@ -59,7 +60,7 @@ export function SetResult({ set, name, onName }: SetResultProps): ReactElement {
         {set.answers.map((feedback, index) => (
           <ListRow
             key={index}
-            title={`${index + 1}. ${briefInWords(feedback.brief, locale)}`}
+            title={`${index + 1}. ${keepUnits(briefInWords(feedback.brief, locale))}`}
             onPress={() => desk.show({ kind: 'feedback', feedback, set })}
           >
             <Badge

@@ -6,6 +6,8 @@ export interface CardLine {
   look: 'order' | 'fact' | 'task' | 'note';
   /** The least needed line is the first to go where there is no room. */
   need: number;
+  /** The line ends in the mark that says the card can be tapped. */
+  hasHelpMark?: boolean;
 }
 
 type FittedLine = CardLine & { size: number; count: number; isCut?: true };
@@ -22,11 +24,13 @@ const SCALE = { order: 1, fact: 0.82, task: 0.78, note: 0.58 };
 /** Lines below this need go before the type gets any smaller. */
 const NEEDED = 3;
 const BREATHING_ROOM = 8;
+export const HELP_MARK_WIDTH = 54;
 
 function sized(lines: CardLine[], orderSize: number, { width }: Room): FittedLine[] {
   return lines.map((line) => {
     const size = Math.max(SMALLEST_TEXT, Math.round(orderSize * SCALE[line.look]));
-    return { ...line, size, count: linesNeeded(line.text, size, width) };
+    const wordsWidth = line.hasHelpMark ? width - HELP_MARK_WIDTH : width;
+    return { ...line, size, count: linesNeeded(line.text, size, wordsWidth) };
   });
 }
 

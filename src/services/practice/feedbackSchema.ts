@@ -9,6 +9,7 @@ export const SLIPS = [
   'otherDrug',
   'basicInfusion',
   'otherConcentration',
+  'otherSyringe',
   'poundsForKilograms',
   'doseAsRate',
   'rateAsDose',

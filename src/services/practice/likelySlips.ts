@@ -97,7 +97,7 @@ function mismatchSlips(mismatch: Mismatch): Slip[] {
       return isOutBy(share, POUNDS_PER_KG) ? ['poundsForKilograms'] : [];
     }
     case 'syringeSize':
-      return [];
+      return ['otherSyringe'];
   }
 }
 

@@ -14,7 +14,7 @@ import type { Feedback, Field, Slip } from '@/services/practice/feedbackSchema';
 import { objectionTo } from '@/services/practice/safety';
 import { roundSignificant } from '@/utils/ratio';
 
-import { troubleInWords } from './practiceOrderWords';
+import { answerInWords, troubleInWords } from './practiceOrderWords';
 
 type Sentence = string | false | null;
 
@@ -26,9 +26,21 @@ function safetyInWords({ brief, questioned }: Feedback, locale: Locale): Sentenc
   return [t(questioned ? 'unsafe.questioned' : 'unsafe.missed', { breach })];
 }
 
-function givenInWords({ given, verdict, brief }: Feedback, locale: Locale): Sentence[] {
-  if (!given) return [];
+function isWrongIn({ fields }: Feedback, wanted: Field): boolean {
+  return fields.some(({ field, isRight }) => field === wanted && !isRight);
+}
+
+/** An alarm is about the line, unless the learner changed the program too. */
+export function isAboutFigures({ brief, fields }: Feedback): boolean {
+  return brief.skill !== 'alarms' || fields.some(({ isRight }) => !isRight);
+}
+
+function givenInWords(feedback: Feedback, locale: Locale): Sentence[] {
+  const { given, verdict, brief } = feedback;
+  if (!given || (verdict !== 'right' && !isAboutFigures(feedback))) return [];
   const t = translator(practiceFeedbackMessages, locale);
+  // The true dose would follow from the two barrels' bores, which the model does not have.
+  if (isWrongIn(feedback, 'syringeSize')) return [t('doseUnknown')];
   const format = formatter(locale);
   const amount = format.quantity(given.dose, given.unit);
   const time = given.minutes !== null && format.duration(Math.round(given.minutes * 60));
@@ -43,6 +55,17 @@ function givenInWords({ given, verdict, brief }: Feedback, locale: Locale): Sent
   const standing = standingAt(share);
   const size = { times: roundSignificant(share, 2), percent: roundSignificant(share * 100, 2) };
   return [t('wouldGet', words), standing !== 'right' && t(`share.${measure}.${standing}`, size)];
+}
+
+/** What a primary's wrong VTBI leads to, where the dose does not show it. */
+function vtbiInWords(feedback: Feedback, locale: Locale): Sentence {
+  const { programmed, brief } = feedback;
+  const { kind, segment } = brief.prescription;
+  if (!programmed || segment !== 'primary' || !isWrongIn(feedback, 'vtbi')) return null;
+  const t = translator(practiceFeedbackMessages, locale);
+  if (programmed.vtbiMl > brief.entry.diluentMl) return !syringeFor(brief.entry) && t('vtbi.long');
+  const time = formatter(locale).duration(Math.round(programmed.minutes * 60));
+  return kind === 'continuous' && t('vtbi.short', { time });
 }
 
 export function missedInWords({ missedAction }: Feedback, locale: Locale): string | null {
@@ -61,9 +84,11 @@ export function outcomeInWords(feedback: Feedback, locale: Locale): string {
     troubleInWords(brief, locale),
     missedInWords(feedback, locale),
     ...givenInWords(feedback, locale),
+    vtbiInWords(feedback, locale),
     values && t('blocked', { values }),
   ];
-  return sentences.filter(Boolean).join(' ');
+  const outcome = sentences.filter(Boolean).join(' ');
+  return outcome || t('theAnswer', { answer: answerInWords(brief, locale) });
 }
 
 export function slipInWords(slip: Slip, locale: Locale): { title: string; tip: string } {

@@ -84,6 +84,26 @@ test('a slip that a hard limit stopped is named, and earns no mark once correcte
   expect(said(feedback)).toContain('A hard limit stopped 10,000 units/h');
 });
 
+test('a wrong syringe size is named, and the dose on the display is not said to be given', () => {
+  const exercise = anExercise('syringe', 'plain', ({ entry }) => entry.diluentMl === 50);
+  const feedback = attempt(exercise, typing({ syringeSize: 60 }));
+  expect(feedback).toMatchObject({ verdict: 'wrong', slips: ['otherSyringe'] });
+  expect(said(feedback)).toBe(
+    'With the wrong syringe size, the patient would not get the dose on the display.',
+  );
+});
+
+test('a wrong VTBI under a right dose is told by what it leads to', () => {
+  expect(said(attempt(heparin, typing({ vtbi: 2.5 })))).toContain('ended after only 15 min');
+  expect(said(attempt(heparin, typing({ vtbi: 2500 })))).toContain('would have run dry');
+  expect(said(attempt(heparin, solve))).toBe('The patient gets Heparin 1,000 units/h.');
+});
+
+test('a missed alarm is told by its steps, and not by a dose that was never wrong', () => {
+  const unclamped = (bedside) => bedside.soft('clearAir').press('restart');
+  expect(said(attempt(anExercise('alarms', 'air'), unclamped))).toMatch(/: clamp closed\.$/);
+});
+
 test('questioning is wrong for a safe order, and right for an unsafe one that was tried first', () => {
   const question = (bedside) => bedside.send({ type: 'questionOrder' });
   expect(attempt(heparin, question)).toMatchObject({ verdict: 'wrong', stage: 'answered' });
