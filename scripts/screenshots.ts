@@ -32,7 +32,7 @@ async function feedbackOnTenfoldDose(): Promise<Page> {
   const page = await openWithDatabase(await prepareDatabase({ documents }));
   await tapLabel(page, 'Practice');
   await tapLabel(page, /^Weight-based dose/);
-  const dose = rightFigures(exercise.brief).dose / 10;
+  const dose = rightFigures(exercise.brief).dose * 10;
   await answerByTouch(page, exercise, US, typing({ dose }));
   await page.getByTestId('practice-feedback-sheet').waitFor();
   return page;
