@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { keepUnits } from '@/utils/keepUnits';
 
 import type { ScriptPart } from './scriptWords';
 
@@ -21,7 +22,7 @@ function Part({ title, lines, faults }: ScriptPart): ReactElement {
         {title}
       </Text>
       {lines.map((line, index) => (
-        <Text key={index}>{line}</Text>
+        <Text key={index}>{keepUnits(line)}</Text>
       ))}
       {faults?.map((fault) => (
         <Badge key={fault} tone="caution" label={fault} />
@@ -44,5 +45,5 @@ export function ScriptSection({ title, parts }: ScriptSectionProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  part: { gap: space.xs },
+  part: { gap: space.sm },
 });

@@ -17,6 +17,7 @@ import type { Locale } from '@/services/i18n/locale';
 import { panelMessages } from '@/services/i18n/messages/panel';
 import type { Slot } from '@/services/pump/slots';
 import { usePump } from '@/services/runtime/hooks';
+import { keepUnits } from '@/utils/keepUnits';
 
 const TONE_OF_STANDING: Record<Standing, Tone> = {
   right: 'success',
@@ -29,11 +30,6 @@ const TONE_OF_STANDING: Record<Standing, Tone> = {
 function flowInWords({ delivered, label, flowMlH }: ChannelNow, locale: Locale): string {
   if (delivered) return prescribedDoseInWords(delivered, locale);
   return `${labelInWords(label, locale)} · ${formatter(locale).quantity(flowMlH, 'mL/h')}`;
-}
-
-/** A narrow card must not break a line between a figure and its unit. */
-function unitsKept(words: string): string {
-  return words.replace(/(\d) /g, '$1\u00a0');
 }
 
 /** Ordered against delivered, which the learner never sees. */
@@ -54,13 +50,13 @@ export function ChannelTruth({ slot }: { slot: Slot }): ReactElement {
         {t('ordered')}
       </Text>
       <Text variant="caption">
-        {ordered ? unitsKept(prescriptionInWords(ordered, locale)) : t('noOrder')}
+        {ordered ? keepUnits(prescriptionInWords(ordered, locale)) : t('noOrder')}
       </Text>
       <Text variant="small" tone={tone} style={styles.second}>
         {t(`delivered.${standing ?? 'none'}`)}
       </Text>
       <Text variant="caption">
-        {flowMlH > 0 ? unitsKept(flowInWords(now, locale)) : t('nothing')}
+        {flowMlH > 0 ? keepUnits(flowInWords(now, locale)) : t('nothing')}
       </Text>
     </View>
   );
