@@ -12,11 +12,12 @@ import { openPanel } from '@/__tests__/e2e/support/panel';
 import { answerByTouch } from '@/__tests__/e2e/support/practice';
 import { openAt } from '@/__tests__/e2e/support/scene';
 import { tap, tapLabel } from '@/__tests__/e2e/support/touch';
+import { type Bedside, libraryDrug, minutes, playing } from '@/__tests__/support/bedside';
 import { sample } from '@/__tests__/support/importing';
 import { US } from '@/__tests__/support/locales';
 import { ownCopyOf } from '@/__tests__/support/ownScenarios';
-import { toNextStep } from '@/__tests__/support/plays';
-import { inScenario, SCENES } from '@/__tests__/support/scenes';
+import { builtInScenario, toNextStep } from '@/__tests__/support/plays';
+import { inScenario } from '@/__tests__/support/scenes';
 import { builtInBook, rightFigures, typing } from '@/__tests__/support/student';
 import { nextExercise } from '@/services/practice/nextExercise';
 import { noProgress, PROGRESS_KEY } from '@/services/practice/progress';
@@ -24,6 +25,29 @@ import { noProgress, PROGRESS_KEY } from '@/services/practice/progress';
 import { fromRoot } from './lib/paths';
 
 const LESSON_DAY = Date.UTC(2027, 0, 7, 10);
+/** A flashing light may be caught while it is dark. */
+const STILL = { reducedMotion: 'reduce' } as const;
+
+function titratingDuringAnAlarm(): Bedside {
+  const weightKg = 80;
+  const saline = libraryDrug('ICU:sodium-chloride');
+  const heparin = libraryDrug('ICU:heparin-by-weight');
+  const drawnUp = {
+    ...libraryDrug('ICU:dexmedetomidine'),
+    concentrationAmount: 200,
+    diluentMl: 50,
+  };
+  const pressor = builtInScenario('pressor-occlusion');
+  // With no spare to choose, what hangs follows each program.
+  const initialState = { ...pressor.initialState, spares: [] };
+  const bedside = playing({ ...pressor, initialState, steps: [] });
+  bedside.attach('B').program({ slot: 'B', drug: saline, rate: 125, vtbi: 1000 });
+  bedside.attach('C').program({ slot: 'C', drug: heparin, weightKg, dose: 18 });
+  bedside.attach('D', 'syringe');
+  bedside.program({ slot: 'D', syringeSizeMl: 50, drug: drawnUp, weightKg, dose: 0.5, vtbi: 48 });
+  bedside.send({ type: 'readOrders' }).wait(minutes(90));
+  return bedside.inject('C', 'air').select('A').type('0.15');
+}
 
 async function feedbackOnTenfoldDose(): Promise<Page> {
   const progress = noProgress('docs');
@@ -39,7 +63,8 @@ async function feedbackOnTenfoldDose(): Promise<Page> {
 }
 
 async function panelInMidRun(): Promise<Page> {
-  const page = await openAt(toNextStep(inScenario('pressor-occlusion')));
+  const bedside = inScenario('pressor-occlusion').send({ type: 'readOrders' });
+  const page = await openAt(toNextStep(bedside));
   await openPanel(page);
   return page;
 }
@@ -68,8 +93,9 @@ async function importPreview(): Promise<Page> {
 }
 
 const PICTURES: Record<string, () => Promise<Page>> = {
-  pump: () => openAt(SCENES.titrating()),
-  'phone-spanish': () => openAt(SCENES.titrating(), { size: 'phone', locale: 'es-ES' }),
+  pump: () => openAt(titratingDuringAnAlarm(), STILL),
+  'phone-spanish': () =>
+    openAt(titratingDuringAnAlarm(), { ...STILL, size: 'phone', locale: 'es-ES' }),
   'practice-feedback': feedbackOnTenfoldDose,
   panel: panelInMidRun,
   editor: editorSteps,
