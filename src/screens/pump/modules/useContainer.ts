@@ -11,6 +11,7 @@ import { VOLUME_PER_ML } from '@/services/pump/volume';
 import { usePump } from '@/services/runtime/hooks';
 
 import { useModule } from '../useDerived';
+import { drawnUp } from './drawnUp';
 
 export interface Place {
   slot: Slot;
@@ -21,10 +22,16 @@ export type Printed = Pick<Container, 'label' | 'syringeSizeMl'>;
 
 /** What is printed on the container that hangs here. It does not change as the container empties. */
 export function usePrinted({ slot, hook }: Place): Printed | null {
-  return useModule(slot, ({ line }) => {
+  const hung = useModule(slot, ({ line }) => {
     const container = line[hook];
-    return container && { label: container.label, syringeSizeMl: container.syringeSizeMl };
+    if (!container) return null;
+    const { label, syringeSizeMl, followsProgram } = container;
+    return { label, syringeSizeMl, followsProgram };
   });
+  if (!hung) return null;
+  const { label, syringeSizeMl, followsProgram } = hung;
+  const isDrawnUp = followsProgram && label !== null && syringeSizeMl !== null;
+  return { label: isDrawnUp ? drawnUp(label, syringeSizeMl) : label, syringeSizeMl };
 }
 
 /** How full it looks, from 0 to 1, in as many steps as the drawing can show. */
