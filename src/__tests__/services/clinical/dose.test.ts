@@ -69,11 +69,11 @@ test.each([
   expect(roundRate(exact)).toBe(shown);
 });
 
-test('a weight in pounds may be converted by any of the three usual factors, and by nothing else', () => {
+test('a weight in pounds may be converted by any usual factor, and by nothing else', () => {
   const patient = { weightKg: 70, weightUnit: 'lb' };
   expect(wristbandWeight(patient)).toBe(154);
-  const right = [69.8, 69.84, 69.841, 69.85, 69.853, 69.9, 70];
-  const wrong = [69.7, 69.81, 69.92, 69.99, 70.1, 154];
+  const right = [69.92, 69.8, 69.84, 69.841, 69.85, 69.853, 69.9, 70];
+  const wrong = [69.7, 69.81, 69.93, 69.99, 70.1, 154];
   expect([...right, ...wrong].filter((kg) => isRightWeight(kg, patient))).toEqual(right);
   expect(isRightWeight(69.9, { weightKg: 70, weightUnit: 'kg' })).toBe(false);
 });
