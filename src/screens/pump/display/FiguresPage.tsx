@@ -29,6 +29,10 @@ export function FiguresPage({ slot }: { slot: Slot }): ReactElement | null {
   const fields = useDraft(fieldsOf) ?? [];
   const step = useDraft((draft) => draft.step);
   const segment = useDraft((draft) => draft.segment);
+  const sharesChannel = useDraft(
+    ({ step: asked }, { infusion }) =>
+      asked !== 'hold' && Boolean(infusion?.bolus ?? infusion?.secondary),
+  );
   const drug = useDraft((draft) => draft.drug);
   const doseUnit = useDraft((draft, module) => figuresOf(draft, module).doseUnit);
   const timeUnit = useDraft((draft) => draft.durationUnit) ?? '';
@@ -53,7 +57,7 @@ export function FiguresPage({ slot }: { slot: Slot }): ReactElement | null {
       <DrugTitle
         slot={slot}
         drug={drug}
-        tag={segment === 'primary' ? stage : term(`segment.${segment}`)}
+        tag={segment === 'primary' && !sharesChannel ? stage : term(`segment.${segment}`)}
       />
       {fields.map((field) => (
         <FigureRow
