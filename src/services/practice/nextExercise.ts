@@ -31,7 +31,9 @@ function nextSource(
   const skill = random.pick(skills);
   const sources = sourcesFor(book, skill);
   const isBeginning =
-    choice !== 'mixed' && !isTroubleshooting(skill) && scoreIn(progress, skill).right < PLAIN_ORDERS;
+    choice !== 'mixed' &&
+    !isTroubleshooting(skill) &&
+    scoreIn(progress, skill).right < PLAIN_ORDERS;
   const plain = isBeginning && sources.find(({ twist }) => twist === 'plain');
   return plain || random.pick(sources);
 }

@@ -34,7 +34,9 @@ const canBeInPounds = ({ entry, area }: Stock): boolean =>
   byWeight(entry) && ageGroupOf(area) !== 'newborn';
 const hasLookAlike = ({ lookAlike }: Stock): boolean => lookAlike !== null;
 const hasOtherStrength = ({ entry, namesakes }: Stock): boolean =>
-  namesakes.some((other) => other.doseUnit === entry.doseUnit && !isSameConcentration(entry, other));
+  namesakes.some(
+    (other) => other.doseUnit === entry.doseUnit && !isSameConcentration(entry, other),
+  );
 
 const NEEDS: Partial<Record<Twist, (stock: Stock) => boolean>> = {
   pounds: canBeInPounds,
