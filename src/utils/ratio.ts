@@ -15,6 +15,7 @@ function powerOfTen(exponent: number): bigint {
 
 export function toRatio(value: Exact): Ratio {
   if (typeof value !== 'number') return value;
+  if (Number.isSafeInteger(value)) return { numerator: BigInt(value), denominator: 1n };
   const match = DECIMAL.exec(String(value));
   if (!match) throw new RangeError(`Not a finite number: ${value}`);
   const [, whole, fraction = '', exponent = '0'] = match;

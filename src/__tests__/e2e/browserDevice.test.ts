@@ -1,3 +1,7 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { fromRoot } from '../../../scripts/lib/paths';
 import { onNorepinephrine } from '../support/scenes';
 import { activityOf, appUrl, openApp, openPump, openTab } from './support/app';
 import { openPanel, runScenario } from './support/panel';
@@ -34,6 +38,18 @@ test("the pump's first load asks for none of the instructor's code", async () =>
   expect(scripts()).toEqual(['index', 'worker']);
   await openPanel(page);
   expect(scripts()).toEqual(['index', 'worker', 'deferredScreens']);
+});
+
+test("the instructor's screens are in the late script, and not in the first", () => {
+  const folder = fromRoot('dist/_expo/static/js/web');
+  const screens = ['instructor-panel', 'drug-row', 'log-events', 'missed-check', 'import-preview'];
+  const screensIn = (name) => {
+    const file = readdirSync(folder).find((each) => each.startsWith(name) && each.endsWith('.js'));
+    const code = readFileSync(path.join(folder, file), 'utf8');
+    return screens.filter((testId) => code.includes(testId));
+  };
+  expect(screensIn('deferredScreens')).toEqual(screens);
+  expect(screensIn('index')).toEqual([]);
 });
 
 test('keys beep, a refused key beeps twice, and the highest alarm sounds until silenced', async () => {

@@ -7,13 +7,27 @@ import { chunksOf, safeFileName } from '../outgoingFile';
 /** Safari reads a download's data only once the user has answered its prompt. */
 const DOWNLOAD_LIFETIME_MS = 60_000;
 const PRINT_FRAME_ID = 'print-frame';
+const BLOB_LENGTH = 200_000;
+
+/** A blob moves chunks out of the JavaScript heap, but each one is a call to another process. */
+async function blobOf(file: OutgoingFile): Promise<Blob> {
+  const blobs: Blob[] = [];
+  const waiting: BlobPart[] = [];
+  let waitingLength = 0;
+  for await (const chunk of chunksOf(file)) {
+    waiting.push(chunk as BlobPart);
+    waitingLength += chunk.length;
+    if (waitingLength >= BLOB_LENGTH) {
+      blobs.push(new Blob(waiting.splice(0)));
+      waitingLength = 0;
+    }
+  }
+  return new Blob([...blobs, ...waiting], { type: file.mimeType });
+}
 
 async function download(file: OutgoingFile): Promise<ShareResult> {
-  // A blob for each chunk moves it out of the JavaScript heap as soon as it is made.
-  const parts: Blob[] = [];
-  for await (const chunk of chunksOf(file)) parts.push(new Blob([chunk as BlobPart]));
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob(parts, { type: file.mimeType }));
+  link.href = URL.createObjectURL(await blobOf(file));
   link.download = safeFileName(file.name);
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);

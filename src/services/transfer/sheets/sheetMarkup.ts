@@ -10,7 +10,7 @@ export interface MergedRange {
   right: number;
 }
 
-const USED_CELL = /<(?:\w+:)?c\s(?:[^<>]*\s)?r=["']([A-Z]+)(\d+)[^<>]*[^/<>]>/g;
+const USED_CELL = /<(?:\w+:)??c\s(?:[^<>]*?\s)??r=["']([A-Z]+)(\d+)[^<>]*[^/<>]>/g;
 const MERGED_RANGE = /mergeCell\s+ref=["']([A-Z]+)(\d+):([A-Z]+)(\d+)/g;
 const ERROR_TYPE = /\st=["']e["']/g;
 const FORMULA = /<(?:\w+:)?f[\s>]/;
