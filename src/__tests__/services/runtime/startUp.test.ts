@@ -65,6 +65,7 @@ test.each([
   });
 
   runtime.session.dispatch(OPEN_DOOR);
+  device.clock.advance(0);
   const { items } = await createHistory(runtime.storage).listSessions();
   expect(items).toMatchObject([{ eventCount: 1 }]);
   expect(device.clock.pendingTimers()).toBe(0);
