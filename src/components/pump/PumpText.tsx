@@ -35,7 +35,6 @@ export function PumpText({
   return (
     <Text
       allowFontScaling={false}
-
       {...rest}
       style={[
         styles.text,

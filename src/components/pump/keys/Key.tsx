@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
   cap: {
     alignItems: 'center',
     justifyContent: 'center',
-
     borderRadius: 10,
     borderWidth: 1,
     borderBottomWidth: 3,

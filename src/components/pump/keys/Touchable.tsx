@@ -1,4 +1,5 @@
 import {
+  startTransition,
   useContext,
   useEffect,
   useRef,
@@ -57,7 +58,8 @@ export function Touchable({
       act: () => latestOnPress.current(),
       showHeld: (down) => {
         clearTimeout(rising);
-        if (down) setHeld(true);
+        // As a transition, the key's own drawing never holds up the figure that it typed.
+        if (down) startTransition(() => setHeld(true));
         else rising = setTimeout(setHeld, RISE_DELAY_MS, false);
       },
       covers: ({ pageX, pageY }) => {
@@ -94,7 +96,6 @@ export function Touchable({
       {...clickProps}
       onAccessibilityTap={() => onPress()}
       onTouchStart={() => key.current && tracker?.aim(key.current)}
-
       style={[styles.touchable, style, held && heldStyle]}
     >
       {children}
