@@ -1,6 +1,12 @@
 import { existsSync } from 'node:fs';
 
-import { type Browser, type BrowserContextOptions, chromium, type Page } from 'playwright-core';
+import {
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  chromium,
+  type Page,
+} from 'playwright-core';
 
 import { fromRoot } from '../../../../scripts/lib/paths';
 import { serveFolder, type StaticServer } from '../../../../scripts/lib/staticServer';
@@ -56,7 +62,11 @@ export function touchDevice({ size, ...options }: DeviceOptions = {}): BrowserCo
 /** An empty tab on a touch device with empty storage. */
 export async function openTab(options?: DeviceOptions): Promise<Page> {
   browser ??= chromium.launch(launchOptions());
-  const context = await (await browser).newContext(touchDevice(options));
+  return openTabIn(await (await browser).newContext(touchDevice(options)));
+}
+
+/** The context's first tab. `closeTabs` closes both. */
+export async function openTabIn(context: BrowserContext): Promise<Page> {
   // Scripts run under tsx, whose compiled functions call this helper when they are sent to a page.
   await context.addInitScript('globalThis.__name = (target) => target');
   const activity: Activity = { requests: [], errors: [] };

@@ -7,16 +7,15 @@ import { chromium, type Page } from 'playwright-core';
 import { type DeviceOptions, touchDevice } from './app';
 import { launchOptions } from './browser';
 
-interface Profile {
+export interface Profile {
   folder: string;
   /** Starts a browser on this profile. The one before must have ended. */
   launch(options?: DeviceOptions): Promise<Page>;
+  remove(): Promise<void>;
 }
 
 /** A browser profile on disk. `openTab` keeps its storage in memory, as a private window does. */
-export async function withProfile<Result>(
-  visit: (profile: Profile) => Promise<Result>,
-): Promise<Result> {
+export async function createProfile(): Promise<Profile> {
   const folder = await mkdtemp(path.join(tmpdir(), 'infudojo-profile-'));
   let page: Page | undefined;
   async function launch(options?: DeviceOptions): Promise<Page> {
@@ -25,10 +24,20 @@ export async function withProfile<Result>(
     page = context.pages()[0] ?? (await context.newPage());
     return page;
   }
-  try {
-    return await visit({ folder, launch });
-  } finally {
+  async function remove(): Promise<void> {
     await page?.context().close();
     await rm(folder, { recursive: true, force: true, maxRetries: 3 });
+  }
+  return { folder, launch, remove };
+}
+
+export async function withProfile<Result>(
+  visit: (profile: Profile) => Promise<Result>,
+): Promise<Result> {
+  const profile = await createProfile();
+  try {
+    return await visit(profile);
+  } finally {
+    await profile.remove();
   }
 }
