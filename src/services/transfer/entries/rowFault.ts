@@ -40,14 +40,15 @@ export interface SkipReason {
   params: Record<string, string | number>;
 }
 
-/** Thrown while a row is read, and caught to skip that row alone. */
-export class RowFault extends Error implements SkipReason {
+/**
+ * Thrown while a row is read, and caught to skip that row alone. It is no `Error`, since a file can
+ * throw thousands and each would record a stack.
+ */
+export class RowFault implements SkipReason {
   constructor(
     readonly code: SkipCode,
     readonly params: SkipReason['params'] = {},
-  ) {
-    super(code);
-  }
+  ) {}
 }
 
 export function cellFault(code: SkipCode, row: TableRow, column: Column): RowFault {

@@ -13,7 +13,7 @@ export interface MergedRange {
 const USED_CELL = /<(?:\w+:)??c\s(?:[^<>]*?\s)??r=["']([A-Z]+)(\d+)[^<>]*[^/<>]>/g;
 const MERGED_RANGE = /mergeCell\s+ref=["']([A-Z]+)(\d+):([A-Z]+)(\d+)/g;
 const ERROR_TYPE = /\st=["']e["']/g;
-const FORMULA = /<(?:\w+:)?f[\s>]/;
+const FORMULA = /[<:]f[\s>]/;
 const FORMULA_WITHOUT_VALUE =
   /<((?:\w+:)?)c\s(?:[^<>]*\s)?(r=["']\w+["'])[^<>]*><\1f[^<>]*(?:\/>|>[^<]*<\/\1f>)(?:<\1v\s*\/>|<\1v><\/\1v>)?<\/\1c>/g;
 
