@@ -14,6 +14,10 @@ function msUntilEvent(state: SessionState): number {
   return Math.min(msUntilPumpEvent(state.pump), msUntilStepFires(state));
 }
 
+export function realMsUntilEvent(state: SessionState): number {
+  return msUntilEvent(state) / state.pump.clock.speed;
+}
+
 /** Whether time can pass with nothing to show for it, so that no ticker is needed. */
 export function isAtRest(state: SessionState): boolean {
   return msUntilEvent(state) === Infinity;

@@ -55,7 +55,7 @@ test('a touch, VoiceOver, TalkBack and a keyboard each type one digit', async ()
 test('a tick and a digit render only the figures that they change', async () => {
   const bedside = await renderApp();
   await act(async () => bedside.program(norepinephrine).speed(60).select('A').type('0.'));
-  expect(await renderedBy(() => advance(bedside, 250))).toEqual(['module-A-volume', 'draft-vtbi']);
+  expect(await renderedBy(() => advance(bedside, 1000))).toEqual(['module-A-volume', 'draft-vtbi']);
   expect(await renderedBy(() => tap('key-2'))).toEqual(['draft-dose', 'draft-rate']);
 });
 

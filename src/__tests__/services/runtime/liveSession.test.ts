@@ -54,6 +54,26 @@ describe('time', () => {
   });
 });
 
+describe('while a number is being typed', () => {
+  test('volumes are brought up to date once a second, and no time is lost', async () => {
+    const bedside = (await liveBedside()).program(BASIC).select('A');
+    const readings = [];
+    for (const digit of '1234') {
+      await bedside.type(digit).pass(500);
+      readings.push(bedside.pump.clock.pumpMs);
+    }
+    expect(readings).toEqual([0, 1000, 1000, 2000]);
+    await bedside.pass(750);
+    expect(bedside.pump.clock.pumpMs).toBe(2750);
+  });
+
+  test('an alarm still sounds in the tick in which it falls', async () => {
+    const bedside = (await liveBedside()).program({ rate: 125 }).speed(60).clamp('A');
+    await bedside.select('A').type('1').pass(250);
+    expect(bedside.device.audio.looping).toBe('high');
+  });
+});
+
 describe('sound', () => {
   test('a key beeps once, a refused key twice, and the instructor not at all', async () => {
     const bedside = await liveBedside();

@@ -94,6 +94,7 @@ export function createLiveSession(
   }
 
   function dispatch(command: Command): Refusal | null {
+    ticker.setTyping(isTyping(command));
     if (!isTyping(command)) catchUp();
     const outcome = apply(command);
     sounds.answer(command, outcome);
