@@ -18,6 +18,7 @@ export function Unit(): ReactElement {
     <View
       style={[
         casing.shell,
+        styles.front,
         sideBySide && styles.row,
         { width, height, padding, borderRadius: padding + 8, gap: sideBySide ? 2 * gap : gap },
       ]}
@@ -32,6 +33,8 @@ export function Unit(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // A touch is looked for from front to back, so a key is found without searching the modules.
+  front: { zIndex: 1 },
   row: { flexDirection: 'row' },
   column: { flex: 1 },
 });
