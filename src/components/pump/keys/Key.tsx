@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
   },
   // Paint alone: opacity or a transform would make a browser rebuild its layers for each press.
   sunk: {
-    borderBottomColor: 'transparent',
     boxShadow: 'inset 0 3px 0 rgba(0, 0, 0, 0.25), inset 0 0 0 100px rgba(0, 0, 0, 0.16)',
   },
 });
