@@ -94,8 +94,9 @@ export function createLiveSession(
   }
 
   function dispatch(command: Command): Refusal | null {
-    ticker.setTyping(isTyping(command));
-    if (!isTyping(command)) catchUp();
+    const typing = isTyping(command);
+    ticker.setTyping(typing);
+    if (!typing) catchUp();
     const outcome = apply(command);
     sounds.answer(command, outcome);
     return outcome.refusal;

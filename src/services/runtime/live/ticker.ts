@@ -35,8 +35,8 @@ export function createTicker(clock: ClockPort, tick: () => void, onFrozen: () =>
 
   function tickUnlessTyping(): void {
     const nowMs = clock.monotonicMs();
-    const canWait = nowMs - (sinceMs ?? nowMs) < Math.min(TYPING_MS, dueInMs());
-    if (nowMs >= typingUntilMs || !canWait) tick();
+    const waitedMs = nowMs - (sinceMs ?? nowMs);
+    if (nowMs >= typingUntilMs || waitedMs >= Math.min(TYPING_MS, dueInMs())) tick();
   }
 
   function restart(): void {
