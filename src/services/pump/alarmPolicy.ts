@@ -70,6 +70,11 @@ export function alarmsOn(alarms: readonly Alarm[], slot: Slot): Alarm[] {
   return byUrgency(alarms.filter((alarm) => alarm.slot === slot || alarm.slot === null));
 }
 
+/** The keys that a channel's alarms are waiting for, the most urgent one's first. */
+export function keysAwaitedOn(alarms: readonly Alarm[], slot: Slot): ('restart' | 'start')[] {
+  return alarmsOn(alarms, slot).flatMap((alarm) => ALARM_POLICY[alarm.kind].endedBy ?? []);
+}
+
 /** The tone to play: that of the highest priority that is not silenced. */
 export function soundingPriority(alarms: readonly Alarm[]): Priority | null {
   const loudest = byUrgency(alarms).find((alarm) => alarm.silencedUntil === null);

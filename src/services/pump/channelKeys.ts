@@ -1,4 +1,4 @@
-import { ALARM_KINDS, ALARM_POLICY, alarmsOn, stopsDelivery } from './alarmPolicy';
+import { ALARM_KINDS, ALARM_POLICY, keysAwaitedOn, stopsDelivery } from './alarmPolicy';
 import { endAlarms, hasAlarm, obstacleOn, type Cause } from './alarms';
 import { MS_PER_MINUTE } from './clock';
 import { hasRunDry } from './line';
@@ -36,9 +36,7 @@ export function resume(turn: Turn, module: Module): void {
 export function resumeWith(turn: Turn, module: Module, key: 'start' | 'restart'): Refusal | void {
   const { pump } = turn;
   const { infusion, slot } = module;
-  const endedBy = alarmsOn(pump.alarms, slot).flatMap(
-    (alarm) => ALARM_POLICY[alarm.kind].endedBy ?? [],
-  );
+  const endedBy = keysAwaitedOn(pump.alarms, slot);
   if (!infusion && endedBy.length === 0) return { code: 'notProgrammed' };
   const obstacle = obstacleOn(pump, module);
   if (obstacle) return refuseRestart(turn, module, obstacle);

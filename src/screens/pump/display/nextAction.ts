@@ -1,6 +1,6 @@
 import type { MessageKey } from '@/services/i18n/catalogue';
 import type { nextActionMessages } from '@/services/i18n/messages/nextAction';
-import { ALARM_POLICY, alarmsOn, byUrgency } from '@/services/pump/alarmPolicy';
+import { byUrgency, keysAwaitedOn } from '@/services/pump/alarmPolicy';
 import { causeOf, obstacleOn, type Cause } from '@/services/pump/alarms';
 import { keyedModule, moduleToRestart } from '@/services/pump/channelKeys';
 import { standingVtbi, type Draft } from '@/services/pump/draft';
@@ -41,9 +41,7 @@ function forAlarms(pump: PumpState): NextAction | undefined {
   const stopped = moduleToRestart(pump);
   if (stopped && moduleState(pump, stopped.slot) === 'alarm' && !obstacleOn(pump, stopped)) {
     const { slot, infusion } = stopped;
-    const endedBy = alarmsOn(pump.alarms, slot).flatMap(
-      ({ kind }) => ALARM_POLICY[kind].endedBy ?? [],
-    );
+    const endedBy = keysAwaitedOn(pump.alarms, slot);
     if (infusion?.complete) return { action: forCause(pump, 'needsVtbi', slot), slot };
     return { action: endedBy[0] === 'start' ? 'resume' : 'restart', slot };
   }
