@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, fonts, tabularFigures } from '../theme';
 
-interface PumpTextProps extends TextProps {
+export interface PumpTextProps extends TextProps {
+  ref?: Ref<Text>;
   size: number;
   weight?: keyof typeof fonts;
   color?: string;

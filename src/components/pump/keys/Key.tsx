@@ -19,7 +19,7 @@ const INKS = {
 
 export type KeyLook = keyof typeof INKS;
 
-interface KeyProps extends Omit<TouchableProps, 'heldStyle'> {
+interface KeyProps extends Omit<TouchableProps, 'heldLook'> {
   label?: string;
   labelSize?: number;
   look?: KeyLook;
@@ -28,6 +28,10 @@ interface KeyProps extends Omit<TouchableProps, 'heldStyle'> {
 
 /** The longest words need all of a key this narrow. A wider one keeps a margin around its label. */
 const NARROW_KEY = 76;
+/** Paint alone: opacity or a transform would make a browser rebuild its layers for each press. */
+const SUNK = {
+  boxShadow: 'inset 0 3px 0 rgba(0, 0, 0, 0.25), inset 0 0 0 100px rgba(0, 0, 0, 0.16)',
+};
 
 /** A moulded key that sinks under the finger. */
 export function Key({
@@ -44,7 +48,7 @@ export function Key({
     <Touchable
       {...touchable}
       style={[styles.cap, looks[look], { width, paddingHorizontal }, style]}
-      heldStyle={styles.sunk}
+      heldLook={SUNK}
     >
       {children}
       {label !== undefined && (
@@ -83,9 +87,5 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: 1,
     borderBottomWidth: 3,
-  },
-  // Paint alone: opacity or a transform would make a browser rebuild its layers for each press.
-  sunk: {
-    boxShadow: 'inset 0 3px 0 rgba(0, 0, 0, 0.25), inset 0 0 0 100px rgba(0, 0, 0, 0.16)',
   },
 });

@@ -1,49 +1,43 @@
 import {
-  startTransition,
   useContext,
   useEffect,
   useRef,
-  useState,
   type KeyboardEvent,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Pointer } from '../Pointer';
+import { claimTouches } from './claimTouches';
 import { TouchContext } from './TouchSurface';
 import type { TrackedKey } from './touchTracker';
+import { useHeldLook, type HeldLook } from './useHeldLook';
 
 export interface TouchableProps extends Pick<ViewProps, 'aria-label' | 'style' | 'testID'> {
   onPress: () => void;
   /** Acts as the finger lands, as a digit does. Otherwise sliding off takes the press back. */
   instant?: boolean;
-  heldStyle?: StyleProp<ViewStyle>;
+  heldLook?: HeldLook;
   children?: ReactNode;
 }
 
 /** A tap can be over before the next frame, and the key must still be seen to move. */
 const RISE_DELAY_MS = 50;
+const DIMMED = { opacity: 0.75 };
 
 /** A part of the device that can be pressed: once for each touch, click, key or spoken command. */
 export function Touchable({
   onPress,
   instant = false,
   style,
-  heldStyle = styles.held,
+  heldLook = DIMMED,
   children,
   ...view
 }: TouchableProps): ReactElement {
   const tracker = useContext(TouchContext);
-  const [held, setHeld] = useState(false);
   const element = useRef<View>(null);
+  const [heldStyle, setHeld] = useHeldLook(element, heldLook);
   const key = useRef<TrackedKey>(null);
   const latestOnPress = useRef(onPress);
 
@@ -58,8 +52,7 @@ export function Touchable({
       act: () => latestOnPress.current(),
       showHeld: (down) => {
         clearTimeout(rising);
-        // As a transition, the key's own drawing never holds up the figure that it typed.
-        if (down) startTransition(() => setHeld(true));
+        if (down) setHeld(true);
         else rising = setTimeout(setHeld, RISE_DELAY_MS, false);
       },
       covers: ({ pageX, pageY }) => {
@@ -73,7 +66,9 @@ export function Touchable({
       remove?.();
       clearTimeout(rising);
     };
-  }, [tracker, instant]);
+  }, [tracker, instant, setHeld]);
+
+  useEffect(() => (instant ? claimTouches(element.current) : undefined), [instant]);
 
   // A mouse, a keyboard and most screen readers send a click. React Native's types leave these out.
   const clickProps = {
@@ -96,7 +91,7 @@ export function Touchable({
       {...clickProps}
       onAccessibilityTap={() => onPress()}
       onTouchStart={() => key.current && tracker?.aim(key.current)}
-      style={[styles.touchable, style, held && heldStyle]}
+      style={[styles.touchable, style, heldStyle]}
     >
       {children}
       {view.testID && <Pointer id={view.testID} />}
@@ -106,5 +101,4 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   touchable: { cursor: 'pointer', ...Platform.select({ web: { touchAction: 'manipulation' } }) },
-  held: { opacity: 0.75 },
 });

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { pumpColors } from '@/components/pump/pumpColors';
 import { figureSize, PumpText } from '@/components/pump/PumpText';
 import { textWidth } from '@/components/pump/textFit';
+import type { PumpState } from '@/services/pump/pumpState';
 import { usePump } from '@/services/runtime/hooks';
 
+import { Readout } from '../Readout';
 import { useLayout } from '../useLayout';
 import { Band } from './Band';
 import { useDisplayType } from './useDisplayType';
@@ -84,25 +86,34 @@ export function RowNote({ text, caution }: { text: string; caution?: boolean }):
   );
 }
 
+/** A note that follows each digit or tick. It may be empty. */
+export function LiveNote({ read }: { read: (pump: PumpState) => string }): ReactElement {
+  const { small } = useDisplayType();
+  return (
+    <Readout size={small} color={pumpColors.displayQuiet} read={(pump) => ({ text: read(pump) })} />
+  );
+}
+
 interface FigureProps {
-  text: string;
+  read: (pump: PumpState) => { text: string; color?: string };
   sizes: RowSizes;
   active?: boolean;
-  color?: string;
   testID?: string;
 }
 
-export function Figure({ text, sizes, active, color, testID }: FigureProps): ReactElement {
+export function Figure({ read, sizes, active, testID }: FigureProps): ReactElement {
+  const largest = active ? sizes.activeFigure : sizes.figure;
   return (
-    <PumpText
+    <Readout
       testID={testID}
       aria-live={active ? 'polite' : undefined}
-      size={figureSize(text, sizes.figureWidth, active ? sizes.activeFigure : sizes.figure)}
+      size={largest}
       weight="semiBold"
-      color={color}
-    >
-      {text}
-    </PumpText>
+      read={(pump) => {
+        const { text, color = pumpColors.displayText } = read(pump);
+        return { text, color, size: figureSize(text, sizes.figureWidth, largest) };
+      }}
+    />
   );
 }
 

@@ -13,7 +13,7 @@ import type { Slot } from '@/services/pump/slots';
 import { usePump } from '@/services/runtime/hooks';
 
 import { fieldsOf, figuresOf, isCalculated, shownValue, typedFault } from './draftRows';
-import { Figure, FigureRow, RowNote, useRowSizes, type RowSizes } from './FigureRow';
+import { Figure, FigureRow, LiveNote, RowNote, useRowSizes, type RowSizes } from './FigureRow';
 import { DrugTitle } from './PageTitle';
 
 /** Null for the moment between a draft closing and its page leaving. */
@@ -21,7 +21,7 @@ function useDraft<Part>(derive: (draft: Draft, module: Module) => Part): Part | 
   return usePump(useShallow(({ draft, modules }) => draft && derive(draft, modules[draft.slot])));
 }
 
-/** A draft's figures, from the weight to the review. A key renders only the figures it changes. */
+/** A draft's figures, from the weight to the review. */
 export function FiguresPage({ slot }: { slot: Slot }): ReactElement | null {
   const t = useTranslator(pumpMessages);
   const term = useTranslator(clinicalMessages);
@@ -81,13 +81,16 @@ export function FiguresPage({ slot }: { slot: Slot }): ReactElement | null {
   );
 }
 
-function RunTime(): ReactElement | null {
+function RunTime(): ReactElement {
   const format = useFormat();
-  const time = useDraft((draft, module) => {
-    const { durationSec } = figuresOf(draft, module);
-    return durationSec === null ? null : format.duration(durationSec);
-  });
-  return time ? <RowNote text={time} /> : null;
+  return (
+    <LiveNote
+      read={({ draft, modules }) => {
+        const seconds = draft && figuresOf(draft, modules[draft.slot]).durationSec;
+        return seconds === null ? '' : format.duration(seconds);
+      }}
+    />
+  );
 }
 
 /** What a titration would replace, which runs on until START. */
@@ -115,24 +118,27 @@ interface DraftFigureProps {
   sizes: RowSizes;
 }
 
-function figureText(value: string | number | null, inSeconds: boolean, format: Format): string {
-  if (value === null || value === '') return '–';
+function figureText(value: string | number, inSeconds: boolean, format: Format): string {
   if (typeof value === 'string') return format.typed(value);
   return inSeconds ? format.duration(value) : format.number(value);
 }
 
 function DraftFigure({ field, active, sizes }: DraftFigureProps): ReactElement {
   const format = useFormat();
-  const value = useDraft((draft, module) => shownValue(draft, module, field));
-  const isInvalid = useDraft((draft) => active && typedFault(draft) !== null);
-  const color = value === null || value === '' ? pumpColors.displayQuiet : pumpColors.displayText;
   return (
     <Figure
       testID={`draft-${field}`}
-      text={figureText(value, field === 'duration' && !active, format)}
-      color={isInvalid ? pumpColors.caution : color}
       active={active}
       sizes={sizes}
+      read={({ draft, modules }) => {
+        const value = draft && shownValue(draft, modules[draft.slot], field);
+        if (value === null || value === '') return { text: '–', color: pumpColors.displayQuiet };
+        const isInvalid = active && draft !== null && typedFault(draft) !== null;
+        return {
+          text: figureText(value, field === 'duration' && !active, format),
+          color: isInvalid ? pumpColors.caution : undefined,
+        };
+      }}
     />
   );
 }

@@ -7,15 +7,16 @@ import { PumpText } from '@/components/pump/PumpText';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
 import { clinicalMessages } from '@/services/i18n/messages/clinical';
 import { pumpMessages } from '@/services/i18n/messages/pump';
-import type { Infusion } from '@/services/pump/module';
+import type { Infusion, Module } from '@/services/pump/module';
 import type { Slot } from '@/services/pump/slots';
 import { usePump } from '@/services/runtime/hooks';
 
 import { useChannelStatus, useShownProgram } from '../modules/useChannel';
+import { Readout } from '../Readout';
 import { useModule } from '../useDerived';
 import { useLayout } from '../useLayout';
 import { Band, bandStyles } from './Band';
-import { Figure, FigureRow, RowNote, useRowSizes, type RowSizes } from './FigureRow';
+import { Figure, FigureRow, LiveNote, RowNote, useRowSizes, type RowSizes } from './FigureRow';
 import { DrugTitle } from './PageTitle';
 import { mlLeft, percentDone, secondsLeft } from './progress';
 import { useDisplayType } from './useDisplayType';
@@ -23,8 +24,8 @@ import { useDisplayType } from './useDisplayType';
 const WIDTH_FOR_TIME = 330;
 const HEIGHT_FOR_BARS = 220;
 
-function useInfusionFigure(slot: Slot, figureOf: (infusion: Infusion) => number): number {
-  return useModule(slot, ({ infusion }) => (infusion ? figureOf(infusion) : 0));
+function figureOn({ infusion }: Module, figureOf: (infusion: Infusion) => number): number {
+  return infusion ? figureOf(infusion) : 0;
 }
 
 export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
@@ -47,15 +48,21 @@ export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
       <DrugTitle slot={slot} drug={drug} tag={useChannelStatus(slot).stateWords} />
       {rows.map(({ label, value, unit }) => (
         <FigureRow key={label} label={label} unit={unit} sizes={sizes}>
-          <Figure text={format.number(value ?? 0)} sizes={sizes} />
+          <Figure read={() => ({ text: format.number(value ?? 0) })} sizes={sizes} />
         </FigureRow>
       ))}
       <FigureRow label={term('field.vtbi')} note={<TimeLeft slot={slot} />} unit="mL" sizes={sizes}>
-        <VolumeLeft slot={slot} sizes={sizes} />
+        <Figure
+          read={({ modules }) => ({ text: format.number(figureOn(modules[slot], mlLeft)) })}
+          sizes={sizes}
+        />
       </FigureRow>
       {nextRate !== null && (
         <FigureRow label={t('thenPrimary')} unit="mL/h" sizes={sizes}>
-          <Figure text={format.number(nextRate)} sizes={sizes} color={pumpColors.displayQuiet} />
+          <Figure
+            read={() => ({ text: format.number(nextRate), color: pumpColors.displayQuiet })}
+            sizes={sizes}
+          />
         </FigureRow>
       )}
       <ProgressBar slot={slot} height={3} />
@@ -63,15 +70,17 @@ export function InfusionDetail({ slot }: { slot: Slot }): ReactElement {
   );
 }
 
-function VolumeLeft({ slot, sizes }: { slot: Slot; sizes: RowSizes }): ReactElement {
-  return <Figure text={useFormat().number(useInfusionFigure(slot, mlLeft))} sizes={sizes} />;
-}
-
-function TimeLeft({ slot }: { slot: Slot }): ReactElement | null {
+function TimeLeft({ slot }: { slot: Slot }): ReactElement {
   const t = useTranslator(pumpMessages);
   const format = useFormat();
-  const seconds = useInfusionFigure(slot, secondsLeft);
-  return seconds > 0 ? <RowNote text={t('left', { amount: format.duration(seconds) })} /> : null;
+  return (
+    <LiveNote
+      read={({ modules }) => {
+        const seconds = figureOn(modules[slot], secondsLeft);
+        return seconds > 0 ? t('left', { amount: format.duration(seconds) }) : '';
+      }}
+    />
+  );
 }
 
 export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
@@ -108,16 +117,21 @@ export function InfusionSummary({ slot }: { slot: Slot }): ReactElement {
 
 function VtbiLeft({ slot, size }: { slot: Slot; size: number }): ReactElement {
   const term = useTranslator(clinicalMessages);
-  const volume = useFormat().quantity(useInfusionFigure(slot, mlLeft), 'mL');
+  const format = useFormat();
+  const name = term('field.vtbi');
   return (
-    <PumpText size={size} weight="medium">
-      {`${term('field.vtbi')} ${volume}`}
-    </PumpText>
+    <Readout
+      size={size}
+      weight="medium"
+      read={({ modules }) => ({
+        text: `${name} ${format.quantity(figureOn(modules[slot], mlLeft), 'mL')}`,
+      })}
+    />
   );
 }
 
 function ProgressBar({ slot, height }: { slot: Slot; height: number }): ReactElement {
-  const scaleX = useInfusionFigure(slot, percentDone) / 100;
+  const scaleX = useModule(slot, (module) => figureOn(module, percentDone)) / 100;
   return (
     <View style={[styles.track, { height }]}>
       <View style={[styles.done, { transform: [{ scaleX }] }]} />

@@ -41,8 +41,14 @@ export function VolumesPage(): ReactElement {
 }
 
 function Counted({ slot, sizes }: { slot: Slot | null; sizes: RowSizes }): ReactElement {
-  const ml = usePump((pump) => shownMl(slot ? pump.modules[slot].counted : totalCounted(pump)));
+  const format = useFormat();
   return (
-    <Figure testID={`volume-${slot ?? 'total'}`} text={useFormat().number(ml)} sizes={sizes} />
+    <Figure
+      testID={`volume-${slot ?? 'total'}`}
+      sizes={sizes}
+      read={(pump) => ({
+        text: format.number(shownMl(slot ? pump.modules[slot].counted : totalCounted(pump))),
+      })}
+    />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Pane } from '@/components/pump/Pane';
 import { figureSize, lineHeightOf, PumpText } from '@/components/pump/PumpText';
@@ -10,6 +10,7 @@ import { channelRate, isRunning } from '@/services/pump/module';
 import type { Slot } from '@/services/pump/slots';
 import { shownMl } from '@/services/pump/volume';
 
+import { Readout } from '../Readout';
 import { useModule } from '../useDerived';
 
 interface RateFigureProps {
@@ -48,19 +49,22 @@ const LONGEST_LINE = 10.2;
 
 export function VolumeInfused({ slot, size, width, color }: VolumeInfusedProps): ReactElement {
   const t = useTranslator(pumpMessages);
+  const format = useFormat();
   return (
     <View style={{ height: lineHeightOf(size) }}>
       <Pane>
         <PumpText size={size} color={color}>
-          <VolumeFigure slot={slot} />{' '}
+          <Readout
+            testID={`module-${slot}-volume`}
+            size={size}
+            color={color}
+            read={({ modules }) => ({
+              text: format.number(shownMl(modules[slot].infusion?.infused ?? 0)),
+            })}
+          />{' '}
           {t(width >= size * LONGEST_LINE ? 'infused' : 'infusedShort')}
         </PumpText>
       </Pane>
     </View>
   );
-}
-
-function VolumeFigure({ slot }: { slot: Slot }): ReactElement {
-  const ml = useModule(slot, ({ infusion }) => shownMl(infusion?.infused ?? 0));
-  return <Text testID={`module-${slot}-volume`}>{useFormat().number(ml)}</Text>;
 }
