@@ -39,19 +39,25 @@ function createTranslator(catalogue: AnyCatalogue, locale: Locale): AnyTranslato
     { [language]: catalogue[language] },
     { locale: language, defaultSeparator: '\0' },
   );
-  // One pass, so that a placeholder inside text that a user typed stays text.
-  i18n.interpolate = (_i18n, message, { params }) =>
-    message.replace(PLACEHOLDER, (placeholder, name: string) => {
-      const value = (params as MessageParams | undefined)?.[name] ?? placeholder;
+  // Messages are looked up whole, once, and filled in below.
+  i18n.interpolate = (_i18n, message) => message;
+
+  const messages = new Map<string, string>();
+  function messageOf(key: string, count: number | undefined): string {
+    if (count !== undefined) return i18n.t(key, { count });
+    const message = messages.get(key) ?? i18n.t<string>(key);
+    messages.set(key, message);
+    return message;
+  }
+
+  return (key, params) => {
+    const message = messageOf(key, params?.count as number | undefined);
+    if (!params) return message;
+    // One pass, so that a placeholder inside text that a user typed stays text.
+    return message.replace(PLACEHOLDER, (placeholder, name: string) => {
+      const value = params[name] ?? placeholder;
       return typeof value === 'number' ? groupedNumber(value, decimalMark) : value;
     });
-
-  const fixedTexts = new Map<string, string>();
-  return (key, params) => {
-    if (params) return i18n.t(key, { count: params.count as number | undefined, params });
-    const text = fixedTexts.get(key) ?? i18n.t<string>(key);
-    fixedTexts.set(key, text);
-    return text;
   };
 }
 
