@@ -113,6 +113,7 @@ export function createMemoryRepository(): MemoryRepository {
         if (failures-- > 0) throw new Error('The stand-in was told to fail this write');
         tables = next;
       }),
+    scrub: async () => undefined,
     listCareAreas: async () => tables.careAreas.map(asStored),
     listDrugs: async (query) => selectDrugs(tables.drugs, query).map(asStored),
     countDrugs: async (filter) => filterDrugs(tables.drugs, filter).length,

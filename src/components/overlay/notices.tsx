@@ -1,90 +1,26 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import FlashMessage, {
-  hideMessage,
-  showMessage,
-  type MessageOptions,
-} from 'react-native-flash-message';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
-import { colors, radius, shadow, space, TOUCH_TARGET, type Tone } from '../theme';
-import { Button } from '../ui/Button';
-import { Text } from '../ui/Text';
-import { TONE_ICONS } from '../ui/toneIcons';
+import { NoticeBanner, type Notice } from './NoticeBanner';
 
-interface NoticeOptions {
-  tone?: Tone;
-  /** Such as Undo. */
-  action?: { label: string; onPress: () => void };
-}
-
-type Notice = MessageOptions & NoticeOptions;
-
-const READING_MS = 4000;
-const DECIDING_MS = 10_000;
+let showInHost: ((notice: Notice | null) => void) | undefined;
 
 /** A short message that goes away by itself. An open sheet hides it: use the sheet's `error`. */
-export function showNotice(message: string, options: NoticeOptions = {}): void {
-  const notice: Notice = {
-    message,
-    ...options,
-    duration: options.action ? DECIDING_MS : READING_MS,
-    // Touches pass through a notice, but its button must not cover the header's.
-    position: options.action ? 'bottom' : 'top',
-  };
-  showMessage(notice);
+export function showNotice(message: string, options: Omit<Notice, 'message'> = {}): void {
+  showInHost?.({ message, ...options });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideNotice(): void {
-  hideMessage();
+  showInHost?.(null);
 }
 
-/** Rendered once, after the screens. */
-export function NoticeHost(): ReactElement {
-  return <FlashMessage animated={false} MessageComponent={NoticeCard} />;
+/** Rendered once, after the screens. Until there is a notice, none of the banner's code is run. */
+export function NoticeHost(): ReactElement | null {
+  const [notice, setNotice] = useState<Notice | null>(null);
+  useEffect(() => {
+    showInHost = setNotice;
+    return () => (showInHost = undefined);
+  }, []);
+  return notice && <NoticeBanner notice={notice} />;
 }
-
-function NoticeCard({ message: notice }: { message: Notice }): ReactElement {
-  const { message, tone = 'info', action } = notice;
-  const insets = useSafeAreaInsets();
-  const ToneIcon = TONE_ICONS[tone];
-  const act = (): void => {
-    hideNotice();
-    action?.onPress();
-  };
-
-  return (
-    <View
-      style={[styles.stage, { marginTop: insets.top + TOUCH_TARGET, marginBottom: insets.bottom }]}
-    >
-      <View style={[styles.card, tone === 'danger' && styles.danger, !action && styles.passive]}>
-        <View>
-          <ToneIcon size={20} color={colors.surface} />
-        </View>
-        <Text role="alert" tone="inverse">
-          {message}
-        </Text>
-        {action && <Button label={action.label} onPress={act} />}
-      </View>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  stage: { alignItems: 'center', padding: space.sm, pointerEvents: 'box-none' },
-  card: {
-    minHeight: 48,
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    backgroundColor: colors.ink,
-    borderRadius: radius.md,
-    boxShadow: shadow.raised,
-  },
-  danger: { backgroundColor: colors.alarmInk },
-  passive: { pointerEvents: 'none' },
-});

@@ -29,8 +29,8 @@ export function useDeleting(): Deleting {
   ): Promise<void> {
     const message = clearsPump ? `${question.message} ${t('delete.live')}` : question.message;
     if (!(await confirm({ ...question, message, destructive: true }))) return;
-    // With a long history it takes seconds, since the database is rebuilt.
-    showNotice(t('delete.busy'));
+    // Erasing a long history takes seconds.
+    showNotice(t('delete.busy'), { stays: true });
     if ((await remove()).saved) hideNotice();
     else showNotice(common('deleteFailed'), { tone: 'danger' });
   }

@@ -6,12 +6,12 @@ import { NoticeHost } from '@/components/overlay/notices';
 import { useHideNoticeOnLock } from '@/screens/lock/useHideNoticeOnLock';
 import { StartupMessages } from '@/screens/startup/StartupMessages';
 
-import { useAppFonts } from './useAppFonts';
+import { useFontsReady } from './appFonts';
 
 /** Expo Router's root provides the safe area. */
 export function RootLayout(): ReactElement | null {
   useHideNoticeOnLock();
-  if (!useAppFonts()) return null;
+  if (!useFontsReady()) return null;
   return (
     <>
       <ConfirmProvider>

@@ -35,19 +35,18 @@ const PLACEHOLDER = /%\{(\w+)\}/g;
 
 function createTranslator(catalogue: AnyCatalogue, locale: Locale): AnyTranslator {
   const { language, decimalMark } = locale;
-  const i18n = new I18n(
-    { [language]: catalogue[language] },
-    { locale: language, defaultSeparator: '\0' },
-  );
-  // Messages are looked up whole, once, and filled in below.
-  i18n.interpolate = (_i18n, message) => message;
+  const messages = catalogue[language];
+  // The library is slow to start, and the pump's first screen has no plural to choose.
+  let i18n: I18n | undefined;
 
-  const messages = new Map<string, string>();
   function messageOf(key: string, count: number | undefined): string {
-    if (count !== undefined) return i18n.t(key, { count });
-    const message = messages.get(key) ?? i18n.t<string>(key);
-    messages.set(key, message);
-    return message;
+    const message = messages[key];
+    if (typeof message === 'string') return message;
+    if (!i18n) {
+      i18n = new I18n({ [language]: messages }, { locale: language, defaultSeparator: '\0' });
+      i18n.interpolate = (_i18n, chosen) => chosen;
+    }
+    return i18n.t(key, { count });
   }
 
   return (key, params) => {

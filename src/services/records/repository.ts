@@ -77,6 +77,8 @@ export interface EventQuery {
 export interface Repository {
   /** One transaction: all of it is stored or none. The stream must not call the repository. */
   commit(changes: ChangeStream): Promise<void>;
+  /** Removes the last traces of deleted sessions, if any may be left. It can take seconds. */
+  scrub(): Promise<void>;
   listCareAreas(): Promise<StoredRecord[]>;
   listDrugs(query: DrugQuery): Promise<StoredRecord[]>;
   countDrugs(filter: DrugFilter): Promise<number>;

@@ -15,6 +15,7 @@ import { createLiveSession, type LiveSession } from './live/liveSession';
 import { createPumpDrugs, type PumpDrugs } from './live/pumpDrugs';
 import { createRecorder, type Recorder } from './live/recorder';
 import { createPracticeView, type PracticeView } from './practiceView';
+import { scrubDeletedHistory } from './saving/scrubbing';
 import { startUp, type Loaded } from './saving/startUp';
 import { createStorage, type Storage } from './saving/storage';
 
@@ -80,6 +81,7 @@ export function createRuntime(
   followCareAreas(session, library, settings.store);
   audio.setVolume(settings.store.getState().volume);
   settings.store.subscribe(({ volume }) => audio.setVolume(volume));
+  const stopScrubbing = scrubDeletedHistory(storage, clock);
   screen.allowRotation();
   const letScreenSleep = screen.keepAwake();
 
@@ -98,6 +100,7 @@ export function createRuntime(
     stop() {
       session.stop();
       storage.writer.stop();
+      stopScrubbing();
       letScreenSleep();
     },
   };

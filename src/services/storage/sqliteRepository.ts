@@ -21,17 +21,30 @@ import { writeChanges } from './writeChanges';
  */
 const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;';
 
-async function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
-  let deletesHistory = false;
-  await inTransaction(db, async () => {
+/** A document that is written with a deletion, so that a crash cannot make the app forget to scrub. */
+const SCRUB_OWED = 'scrubOwed';
+
+function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
+  return inTransaction(db, async () => {
     for await (const changes of stream) {
-      deletesHistory ||= Boolean(changes.deleteSessions?.length);
       await writeChanges(db, changes);
+      if (changes.deleteSessions?.length)
+        await writeChanges(db, { documents: { [SCRUB_OWED]: true } });
     }
   });
-  // Zeroing misses the stray copies that SQLite leaves as it rebalances pages. The deletion stands
-  // even if there is no room to rebuild the file.
-  if (deletesHistory) await db.execAsync('VACUUM').catch(() => rollBack(db));
+}
+
+/** Zeroing misses the stray copies that SQLite leaves as it rebalances pages. A rebuild does not. */
+async function scrub(db: SqlDriver): Promise<void> {
+  const [text, ...values] = recordQuery('documents', SCRUB_OWED);
+  if ((await db.getAllAsync(text, values)).length === 0) return;
+  try {
+    await db.execAsync('VACUUM');
+  } catch (error) {
+    await rollBack(db);
+    throw error;
+  }
+  await commit(db, [{ deleteDocuments: [SCRUB_OWED] }]);
 }
 
 function createSqliteRepository(db: SqlDriver): Repository {
@@ -48,6 +61,7 @@ function createSqliteRepository(db: SqlDriver): Repository {
 
   return {
     commit: (stream) => inTurn(() => commit(db, stream)),
+    scrub: () => inTurn(() => scrub(db)),
     listCareAreas: () => all(['SELECT id, json FROM care_areas ORDER BY rowid']),
     listDrugs: (query) => all(drugsQuery(query)),
     async countDrugs(filter) {

@@ -65,6 +65,7 @@ test('no file keeps the label or the notes of a deleted session', async () => {
   for (let turn = 0; turn < names.length; turn += 1) {
     const index = (turn * 77) % names.length;
     await repository.commit([{ deleteSessions: [`s${index}`] }]);
+    await repository.scrub();
     if (isOnDisk(names[index])) remnants.push(names[index]);
   }
   expect(db.pragma('freelist_count', { simple: true })).toBe(0);

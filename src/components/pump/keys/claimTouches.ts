@@ -1,7 +1,8 @@
 import { Platform, type View } from 'react-native';
 
-/** A browser sends these ahead of `touchstart`, and React would carry each through the whole tree. */
-const POINTER_EVENTS = ['pointerover', 'pointerdown'] as const;
+function preventGestures(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
 
 /**
  * Tells a browser that a touch on this key is nothing but a press, so that it looks for no scroll,
@@ -10,21 +11,7 @@ const POINTER_EVENTS = ['pointerover', 'pointerdown'] as const;
 export function claimTouches(view: View | null): (() => void) | undefined {
   const key = view as HTMLElement | null;
   if (Platform.OS !== 'web' || !key) return;
-  const listening = new AbortController();
-  const { signal } = listening;
   // React's own listener is passive, and cannot do this.
-  key.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault(), {
-    passive: false,
-    signal,
-  });
-  for (const name of POINTER_EVENTS) {
-    key.addEventListener(
-      name,
-      (event) => event.pointerType === 'touch' && event.stopPropagation(),
-      {
-        signal,
-      },
-    );
-  }
-  return () => listening.abort();
+  key.addEventListener('touchstart', preventGestures, { passive: false });
+  return () => key.removeEventListener('touchstart', preventGestures);
 }

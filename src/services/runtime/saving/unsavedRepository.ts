@@ -9,6 +9,7 @@ export function createUnsavedRepository(): Repository {
   const missing = async (): Promise<null> => null;
   return {
     commit: () => Promise.reject(new Error('There is no database to save to')),
+    scrub: async () => undefined,
     listCareAreas: async () => builtInCareAreas().map(asStored),
     listDrugs: async (query) => selectDrugs(drugs, query).map(asStored),
     countDrugs: async (filter) => filterDrugs(drugs, filter).length,
