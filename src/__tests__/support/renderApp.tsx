@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { loadDeferredScreens } from '@/screens/root/deferred';
+import { loadDeferredScreens, loadMotionLibraries } from '@/screens/root/deferred';
 import { RuntimeProvider } from '@/services/runtime/RuntimeProvider';
 
 import { liveBedside } from './liveBedside';
@@ -9,7 +9,7 @@ import { liveBedside } from './liveBedside';
 /** The whole app, past the disclaimer and locked. `overrides` adds or replaces routes. */
 export async function renderRoutes({ runtime }, initialUrl = '/', overrides = {}) {
   await runtime.settings.save({ disclaimerAccepted: true });
-  await loadDeferredScreens();
+  await Promise.all([loadDeferredScreens(), loadMotionLibraries()]);
   const wrapper = ({ children }) => <RuntimeProvider runtime={runtime}>{children}</RuntimeProvider>;
   renderRouter({ appDir: './app', overrides }, { initialUrl, wrapper });
   await act(async () => undefined);

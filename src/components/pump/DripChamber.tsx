@@ -1,9 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { radius } from '../theme';
-import { useMotion } from './motion';
+import { Moving } from './Moving';
 import { pumpColors } from './pumpColors';
 
 const DROPS_PER_ML = 20;
@@ -29,7 +28,7 @@ export const DripChamber = memo(function DripChamber({
   height,
   dropTestID,
 }: DripChamberProps): ReactElement {
-  const falling = useMotion() && {
+  const falling = {
     animationName: {
       '0%': { transform: [{ translateY: -3 }, { scale: 0.3 }] },
       '70%': { transform: [{ translateY: 0 }, { scale: 1 }] },
@@ -42,7 +41,7 @@ export const DripChamber = memo(function DripChamber({
   return (
     <View style={[styles.chamber, { height, width: Math.min(18, height * 0.7) }]}>
       {primed && <View style={styles.pool} />}
-      {flowMlH > 0 && <Animated.View testID={dropTestID} style={[styles.drop, falling]} />}
+      {flowMlH > 0 && <Moving testID={dropTestID} style={styles.drop} motion={falling} />}
     </View>
   );
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
+import type { ViewProps } from 'react-native';
 
-import { useMotion } from './motion';
+import { Moving } from './Moving';
 
 export const LEVEL_GLIDE_MS = 250;
 
@@ -10,13 +9,16 @@ interface GlidingProps extends ViewProps {
   durationMs: number;
 }
 
-/** A change of this view's transform glides. The platform runs it, with no JavaScript a frame. */
+/** A change of this view's transform glides. */
 export function Gliding({ durationMs, ...props }: GlidingProps): ReactElement {
-  if (!useMotion()) return <View {...props} />;
-  const glide: CSSTransitionProperties = {
-    transitionProperty: 'transform',
-    transitionDuration: durationMs,
-    transitionTimingFunction: 'linear',
-  };
-  return <Animated.View {...props} style={[props.style, glide]} />;
+  return (
+    <Moving
+      {...props}
+      motion={{
+        transitionProperty: 'transform',
+        transitionDuration: durationMs,
+        transitionTimingFunction: 'linear',
+      }}
+    />
+  );
 }

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
 import type { Priority } from '@/services/pump/alarmPolicy';
 
 import { radius } from '../theme';
-import { useMotion } from './motion';
+import { Moving } from './Moving';
 import { pumpColors } from './pumpColors';
 
 export type Light = Priority | 'running' | 'off';
@@ -37,14 +37,14 @@ export const StatusLight = memo(function StatusLight({
   height,
   testID,
 }: StatusLightProps): ReactElement {
-  const moves = useMotion();
   return (
     <View style={[styles.lens, { height }]}>
       {light !== 'off' && (
-        <Animated.View
+        <Moving
           key={light}
           testID={testID}
-          style={[styles.lamp, lamps[light], moves && light !== 'running' && RHYTHMS[light]]}
+          style={[styles.lamp, lamps[light]]}
+          motion={light === 'running' ? undefined : RHYTHMS[light]}
         />
       )}
     </View>

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { InstructorPage } from '@/components/page/InstructorPage';
 import { Banner } from '@/components/ui/Banner';
 import { Loading } from '@/components/ui/Loading';
+import { useMotionLibraries } from '@/screens/root/deferred';
 import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { editorMessages } from '@/services/i18n/messages/editor';
@@ -24,20 +24,22 @@ export function EditorScreen(): ReactElement {
   const saved = useSavedScenarios();
   const open = useCallback(() => openScenario(id, saved, runtime), [id, saved, runtime]);
   const { status, value: opened, retry } = useStored(null, open);
+  const libraries = useMotionLibraries();
   const title = t(id ? 'editTitle' : 'newTitle');
 
-  if (status === 'ready' && opened?.status === 'found') {
+  if (status === 'ready' && opened?.status === 'found' && libraries) {
     return (
-      <GestureHandlerRootView>
+      <libraries.GestureHandlerRootView>
         <ScenarioForm key={opened.formId} title={title} opened={opened} onReopen={retry} />
-      </GestureHandlerRootView>
+      </libraries.GestureHandlerRootView>
     );
   }
+  const isLoading = status === 'loading' || !libraries;
   return (
     <InstructorPage title={title}>
-      {status === 'loading' && <Loading />}
-      {status !== 'loading' && opened?.status === 'missing' && <Banner message={t('missing')} />}
-      {status !== 'loading' && opened?.status !== 'missing' && (
+      {isLoading && <Loading />}
+      {!isLoading && opened?.status === 'missing' && <Banner message={t('missing')} />}
+      {!isLoading && opened?.status !== 'missing' && (
         <Banner
           tone="danger"
           message={t('unreadable')}

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchSurface } from '@/components/pump/keys/TouchSurface';
-import { MotionContext } from '@/components/pump/motion';
+import { MotionContext } from '@/components/pump/Moving';
 import { PointerContext } from '@/components/pump/Pointer';
 import { colors } from '@/components/theme';
 import { InstructorAccess } from '@/screens/panel/InstructorAccess';
@@ -17,7 +17,7 @@ import { Device } from './Device';
 import { pumpLayout } from './layout';
 import { createScreenStore, ScreenStoreContext } from './screenState';
 import { LayoutContext } from './useLayout';
-import { useMotionAllowed } from './useMotionAllowed';
+import { useMotion } from './useMotion';
 
 export function PumpScreen(): ReactElement {
   const [screen] = useState(createScreenStore);
@@ -46,7 +46,7 @@ export function PumpScreen(): ReactElement {
     <InstructorAccess>
       <ScreenStoreContext value={screen}>
         <LayoutContext value={layout}>
-          <MotionContext value={useMotionAllowed()}>
+          <MotionContext value={useMotion()}>
             <View style={styles.room}>
               <TouchSurface role="main" style={[styles.surface, safeArea]}>
                 <TopBar />

@@ -1,11 +1,11 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { colors, shadow, TOUCH_TARGET } from '@/components/theme';
 import { Text } from '@/components/ui/Text';
+import { useMotionLibraries } from '@/screens/root/deferred';
 
 import { shiftOf, type RowDrag } from './rowDrag';
 
@@ -15,25 +15,27 @@ interface RowProps {
 }
 
 /** A row's number, by which it is dragged. The move buttons do the same without a drag. */
-export const DragHandle = memo(function DragHandle({ index, drag }: RowProps): ReactElement {
+export const DragHandle = memo(function DragHandle({ index, drag }: RowProps): ReactElement | null {
+  const libraries = useMotionLibraries();
   const pan = useMemo(
     () =>
-      Gesture.Pan()
+      libraries?.Gesture.Pan()
         .runOnJS(true)
         // Sooner than the page's own scrolling, which would otherwise take the touch.
         .minDistance(1)
         .onStart(({ absoluteY, translationY }) => drag.pickUp(index, absoluteY - translationY))
         .onUpdate(({ absoluteY }) => drag.moveTo(absoluteY))
         .onEnd((_event, finished) => drag.letGo(finished)),
-    [drag, index],
+    [libraries, drag, index],
   );
+  if (!libraries || !pan) return null;
   return (
-    <GestureDetector gesture={pan}>
+    <libraries.GestureDetector gesture={pan}>
       <View style={styles.handle} collapsable={false} aria-hidden testID={`drag-step-${index + 1}`}>
         <GripVertical size={18} color={colors.quietInk} />
         <Text variant="label">{index + 1}</Text>
       </View>
-    </GestureDetector>
+    </libraries.GestureDetector>
   );
 });
 
