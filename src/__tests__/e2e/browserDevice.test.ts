@@ -41,16 +41,28 @@ test("the pump's first load asks for none of the instructor's code", async () =>
   expect(scripts()).toEqual(['index', 'worker', 'motionLibraries', 'deferredScreens']);
 });
 
-test("the instructor's screens are in the late script, and not in the first", () => {
+test('the pump works, and an alarm is lit, if the motion libraries cannot be fetched', async () => {
+  const page = await openAt(onNorepinephrine().inject('A', 'air'));
+  await page.route('**/motionLibraries-*.js', (route) => route.abort());
+  await page.reload();
+  await tap(page, 'resume-session', 'key-silence');
+  expect(await page.getByTestId('light-A').isVisible()).toBe(true);
+  expect(await page.getByRole('timer').count()).toBe(1);
+  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+});
+
+test("the instructor's screens and Reanimated are in late scripts, and not in the first", () => {
   const folder = fromRoot('dist/_expo/static/js/web');
   const screens = ['instructor-panel', 'drug-row', 'log-events', 'missed-check', 'import-preview'];
-  const screensIn = (name) => {
+  const codeOf = (name) => {
     const file = readdirSync(folder).find((each) => each.startsWith(name) && each.endsWith('.js'));
-    const code = readFileSync(path.join(folder, file), 'utf8');
-    return screens.filter((testId) => code.includes(testId));
+    return readFileSync(path.join(folder, file), 'utf8');
   };
+  const screensIn = (name) => screens.filter((testId) => codeOf(name).includes(testId));
   expect(screensIn('deferredScreens')).toEqual(screens);
   expect(screensIn('index')).toEqual([]);
+  const hasReanimated = (name) => codeOf(name).includes('[Reanimated]');
+  expect(['index', 'motionLibraries'].map(hasReanimated)).toEqual([false, true]);
 });
 
 test('keys beep, a refused key beeps twice, and the highest alarm sounds until silenced', async () => {
