@@ -7,6 +7,13 @@ export interface HeldLook {
   boxShadow?: string;
 }
 
+function restyle(element: HTMLElement | null, look: HeldLook, down: boolean): void {
+  if (!element) return;
+  for (const [name, value] of Object.entries(look)) {
+    element.style[name as keyof HeldLook] = down ? String(value) : '';
+  }
+}
+
 /**
  * The style to add to a key, and the function that holds it down. A browser's key is styled
  * directly, so that it sinks in the frame that shows its digit and costs no render.
@@ -17,13 +24,7 @@ export function useHeldLook(
 ): [HeldLook | null, (held: boolean) => void] {
   const [held, setHeld] = useState(false);
   const styleDirectly = useCallback(
-    (down: boolean): void => {
-      const element = key.current as HTMLElement | null;
-      if (!element) return;
-      for (const [name, value] of Object.entries(look)) {
-        element.style[name as keyof HeldLook] = down ? String(value) : '';
-      }
-    },
+    (down: boolean): void => restyle(key.current as HTMLElement | null, look, down),
     [key, look],
   );
   return [held ? look : null, Platform.OS === 'web' ? styleDirectly : setHeld];

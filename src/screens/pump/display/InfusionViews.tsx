@@ -16,7 +16,7 @@ import { Readout } from '../Readout';
 import { useModule } from '../useDerived';
 import { useLayout } from '../useLayout';
 import { Band, bandStyles } from './Band';
-import { Figure, FigureRow, LiveNote, RowNote, useRowSizes, type RowSizes } from './FigureRow';
+import { Figure, FigureRow, LiveNote, RowNote, useRowSizes } from './FigureRow';
 import { DrugTitle } from './PageTitle';
 import { mlLeft, percentDone, secondsLeft } from './progress';
 import { useDisplayType } from './useDisplayType';
