@@ -4,17 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { pumpColors } from './pumpColors';
 
-/** The id of the control that a guided walk wants pressed next. */
-export const PointerContext = createContext<string | null>(null);
+interface Pointing {
+  /** The control that a guided walk wants pressed next. */
+  id: string;
+  withHand: boolean;
+}
+
+export const PointerContext = createContext<Pointing | null>(null);
 
 /** Rings the control that it is in, while that is the one to press. */
 export function Pointer({ id }: { id: string }): ReactElement | null {
-  if (useContext(PointerContext) !== id) return null;
+  const pointing = useContext(PointerContext);
+  if (pointing?.id !== id) return null;
   return (
     <View aria-hidden testID="pointer" style={styles.ring}>
-      <View style={styles.hand}>
-        <PointerIcon size={14} color={pumpColors.ink} />
-      </View>
+      {pointing.withHand && (
+        <View style={styles.hand}>
+          <PointerIcon size={14} color={pumpColors.ink} />
+        </View>
+      )}
     </View>
   );
 }

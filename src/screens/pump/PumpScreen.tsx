@@ -16,7 +16,7 @@ import { TopBar } from './bedside/TopBar';
 import { Device } from './Device';
 import { pumpLayout } from './layout';
 import { createScreenStore, ScreenStoreContext } from './screenState';
-import { LayoutContext } from './useLayout';
+import { LayoutContext, useLayout } from './useLayout';
 import { useMotion } from './useMotion';
 
 export function PumpScreen(): ReactElement {
@@ -64,9 +64,15 @@ export function PumpScreen(): ReactElement {
   );
 }
 
+/** On a phone, or on a key lower than this, the label reaches the corner that the hand covers. */
+const KEY_HEIGHT_FOR_HAND = 48;
+
 function Guided({ children }: { children: ReactNode }): ReactElement {
-  const pointsAt = usePracticeView((view) => view.pointsAt);
-  return <PointerContext value={pointsAt}>{children}</PointerContext>;
+  const { isPhone, softKeys } = useLayout();
+  const withHand = !isPhone && softKeys.height >= KEY_HEIGHT_FOR_HAND;
+  const id = usePracticeView((view) => view.pointsAt);
+  const pointing = useMemo(() => (id === null ? null : { id, withHand }), [id, withHand]);
+  return <PointerContext value={pointing}>{children}</PointerContext>;
 }
 
 const styles = StyleSheet.create({
