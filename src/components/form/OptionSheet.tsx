@@ -12,6 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { keyProps } from '../ui/keyProps';
 import { Text } from '../ui/Text';
 import type { Option, OptionValue } from './option';
+import { radioGroupProps } from './radioGroup';
 import { SearchField } from './SearchField';
 
 const LONGEST_WITHOUT_SEARCH = 12;
@@ -46,8 +47,7 @@ export function OptionSheet<Value extends OptionValue>({
         <SearchField label={t('search')} value={query} onChange={setQuery} style={styles.search} />
       )}
       <FlatList
-        role="radiogroup"
-        aria-label={title}
+        {...radioGroupProps(title, 'list')}
         data={matches}
         initialNumToRender={20}
         keyExtractor={(option) => String(option.value)}

@@ -6,6 +6,7 @@ import { keyProps } from '../ui/keyProps';
 import { Text } from '../ui/Text';
 import { Field, type FieldProps } from './Field';
 import type { Option, OptionValue } from './option';
+import { radioGroupProps } from './radioGroup';
 
 interface SegmentedControlProps<Value extends OptionValue> extends FieldProps {
   options: readonly Option<Value>[];
@@ -23,8 +24,7 @@ export function SegmentedControl<Value extends OptionValue>({
   return (
     <Field {...field}>
       <View
-        role="radiogroup"
-        aria-label={field.label}
+        {...radioGroupProps(field.label)}
         testID={field.testID}
         style={[styles.track, field.disabled && styles.disabled]}
       >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/form/Chip';
+import { radioGroupProps } from '@/components/form/radioGroup';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Row';
 import { useFormat, useTranslator } from '@/services/i18n/hooks';
@@ -27,7 +28,7 @@ interface QuestionProps {
 function Question({ question, help, answers, isOpen }: QuestionProps): ReactElement {
   return (
     <Banner tone={isOpen ? 'caution' : 'neutral'} title={question} message={help}>
-      <Row role="radiogroup" aria-label={question}>
+      <Row {...radioGroupProps(question)}>
         {answers.map((answer) => (
           <Chip key={answer.label} role="radio" {...answer} />
         ))}
