@@ -11,6 +11,7 @@ import { startupMessages } from '@/services/i18n/messages/startup';
 import { useRuntime, useSettings, useStorageStatus } from '@/services/runtime/hooks';
 
 import { BlockingMessage } from './MessageCard';
+import { useResumeFailedNotice } from './useResumeFailedNotice';
 
 /**
  * What must be read before the pump is used: why nothing is saved, and then the disclaimer. They
@@ -24,6 +25,7 @@ export function StartupMessages(): ReactElement | null {
   const problem = useStorageStatus((status) => status.problem);
   const accepted = useSettings(({ disclaimerAccepted }) => disclaimerAccepted);
   const [goesOnUnsaved, setGoesOnUnsaved] = useState(false);
+  useResumeFailedNotice();
 
   if (problem === 'openElsewhere') {
     return (

@@ -75,6 +75,7 @@ export function createRuntime(
     const schema = checkpoint && (await loadCheckpointSchema().catch(() => null));
     const resumable = schema && parseRecord(checkpoint, schema).value;
     if (resumable) recorder.makeOffer(resumable);
+    else if (checkpoint) storage.status.setState({ resumeFailed: true });
   }
 
   const pumpDrugs = createPumpDrugs(session.store, library, settings.store, storage);

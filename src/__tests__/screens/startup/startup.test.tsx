@@ -2,8 +2,9 @@ import { createStandInDevice } from '@dev/standIns/device';
 import { act, screen } from 'expo-router/testing-library';
 
 import { launch } from '@/__tests__/support/app';
-import { running } from '@/__tests__/support/bedside';
+import { playing, running } from '@/__tests__/support/bedside';
 import { press } from '@/__tests__/support/controls';
+import { builtInScenario } from '@/__tests__/support/plays';
 import { storedSession } from '@/__tests__/support/records';
 import { renderRoutes } from '@/__tests__/support/renderApp';
 import { PumpScreen } from '@/screens/pump/PumpScreen';
@@ -33,10 +34,33 @@ test.each([
 ])('"%s" answers the resume offer', async (answer, rateMlH) => {
   const app = await afterCrash();
   await renderRoutes(app);
+  expect(screen.queryByText(/could not be resumed/)).toBeNull();
   await press(answer);
   const { infusion } = app.runtime.session.store.getState().state.pump.modules.A;
   expect(infusion?.primary.program.rateMlH).toBe(rateMlH);
   expect(screen.queryByTestId('resume-session')).toBeNull();
+});
+
+test.each([
+  ['en', 'The last session could not be resumed. Its log is in History.'],
+  ['es', 'No se pudo retomar la última sesión. Su registro está en el Historial.'],
+])('an unreadable checkpoint is reported in %s, and kept', async (language, words) => {
+  const scenario = builtInScenario('air-in-line');
+  const { state, events } = playing(scenario);
+  const { repository } = await launch();
+  const checkpoint = { sessionId: 'cut', savedAt: 0, state: { ...state, pump: null } };
+  await repository.commit([storedSession('cut', events), { checkpoint, settings: { language } }]);
+  const stored = await repository.getCheckpoint();
+
+  const app = await launch({ repository });
+  await renderRoutes(app);
+  expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByTestId('resume-session')).toBeNull();
+  expect(screen.queryByText(scenario.name[language], { exact: false })).toBeNull();
+
+  await act(() => app.runtime.storage.writer.flush());
+  expect(await repository.getCheckpoint()).toEqual(stored);
+  expect(await repository.listEvents({ sessionId: 'cut' })).toHaveLength(events.length);
 });
 
 test('a window with no storage says why, and lets the pump be used', async () => {

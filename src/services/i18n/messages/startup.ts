@@ -11,6 +11,7 @@ export const startupMessages = defineMessages({
     resumeWhen: 'It stopped on %{when}.',
     resume: 'Resume',
     startAfresh: 'Start afresh',
+    resumeFailed: 'The last session could not be resumed. Its log is in History.',
 
     'openElsewhere.title': 'InfuDojo is open elsewhere',
     'openElsewhere.text':
@@ -50,6 +51,7 @@ export const startupMessages = defineMessages({
     resumeWhen: 'Se detuvo el %{when}.',
     resume: 'Retomar',
     startAfresh: 'Empezar de cero',
+    resumeFailed: 'No se pudo retomar la última sesión. Su registro está en el Historial.',
 
     'openElsewhere.title': 'InfuDojo está abierto en otro lugar',
     'openElsewhere.text':

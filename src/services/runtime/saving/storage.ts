@@ -18,6 +18,8 @@ export interface StorageStatus {
   problem: StorageProblem | null;
   /** Events are waiting in memory after a failed write. */
   writesFailing: boolean;
+  /** There was a checkpoint at start-up, and it could not be read. */
+  resumeFailed: boolean;
   /** Null until the device has answered. */
   persistence: Persistence | null;
 }
@@ -64,6 +66,7 @@ export function createStorage(repository: Promise<Repository>, clock: ClockPort)
     loaded: false,
     problem: null,
     writesFailing: false,
+    resumeFailed: false,
     persistence: null,
   }));
   const revisions = createStore(() => ({ library: 0, scenarios: 0, history: 0, events: 0 }));
