@@ -7,7 +7,7 @@ import { Bedside } from './bedside';
 export const settled = () => new Promise((resolve) => setImmediate(resolve));
 
 /** A bedside whose commands go through the runtime, and whose time is the device's. */
-class LiveBedside extends Bedside {
+export class LiveBedside extends Bedside {
   constructor(app) {
     super(app.runtime.session.store.getState().state);
     Object.assign(this, app);

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { batteryPct } from '@/services/pump/power';
+import { batteryPct, powerSource } from '@/services/pump/power';
 
-import { pressButton, tap } from '../../support/controls';
+import { hours } from '../../support/bedside';
+import { press, pressButton, tap } from '../../support/controls';
 import { builtInScenario } from '../../support/plays';
 import { advance, openPanel, renderApp } from '../../support/renderApp';
 
@@ -52,6 +53,45 @@ test('a one-digit battery level applies after a pause, or as the panel closes', 
   await typeLevel('5');
   await tap('instructor-close');
   expect(batteryPct(bedside.pump.power)).toBe(5);
+});
+
+test('a dead outlet gives no power, however it is plugged in, until it is switched off', async () => {
+  const bedside = await panelIn('air-in-line');
+  const deadOutlet = () => screen.getByRole('checkbox', { name: 'Dead outlet' });
+  await tap(deadOutlet());
+  expect(deadOutlet()).toBeChecked();
+  expect(screen.getByTestId('power-battery')).toBeChecked();
+
+  act(() => void bedside.send({ type: 'toggleMains' }).send({ type: 'toggleMains' }));
+  expect(bedside.pump.power.pluggedIn).toBe(true);
+  expect(powerSource(bedside.pump.power)).toBe('battery');
+
+  await tap(deadOutlet());
+  expect(deadOutlet()).not.toBeChecked();
+  expect(powerSource(bedside.pump.power)).toBe('mains');
+});
+
+test('the panel says that "Forgot PIN" cleared the PIN, until that is dismissed', async () => {
+  const bedside = await renderApp();
+  const banner = () => screen.queryByText(/^“Forgot PIN” cleared the PIN on .*2027/);
+  await act(() => bedside.runtime.lock.getState().setPin('1234'));
+  await openPanel(bedside);
+  await press('Forgot PIN');
+  await press('Start the hour');
+  await tap(screen.getByLabelText('Close'));
+  await advance(bedside, hours(1));
+  expect(banner()).toBeNull();
+
+  await openPanel(bedside);
+  expect(banner()).toBeOnTheScreen();
+  await tap('instructor-close');
+  await openPanel(bedside);
+  await pressButton('Dismiss');
+  expect(banner()).toBeNull();
+  await tap('instructor-close');
+  await openPanel(bedside);
+  expect(screen.getByTestId('instructor-panel')).toBeOnTheScreen();
+  expect(banner()).toBeNull();
 });
 
 test('a fault in the line alarms at once, or stays silent if asked', async () => {

@@ -2,8 +2,9 @@ import { createPace } from '@/services/runtime/transfer/pacer';
 
 import { createManualClock } from '@dev/standIns/clock';
 
-import { libraryDrug } from '../../../support/bedside';
+import { libraryDrug, minutes } from '../../../support/bedside';
 import { lines, sample, SAMPLES, TEMPLATE_HEADER } from '../../../support/importing';
+import { LiveBedside } from '../../../support/liveBedside';
 import { tablet, termOfWork } from '../../../support/tablet';
 
 const FILE = `${sample('template')}UCI de adultos,Heparin,25000,units,250,units/h,,400,1500,3000\n`;
@@ -17,6 +18,28 @@ test.each(['update', 'replace'])('an import to %s can be undone', async (mode) =
   expect(drugs.find(({ id }) => id === 'ICU:heparin').softMax).toBe(1500);
   await app.desk.undo();
   expect(await app.contents()).toEqual(before);
+});
+
+test.each([
+  ['changes its limits', FILE, 'update', 1500],
+  ['removes its drug and care area', sample('template'), 'replace', undefined],
+])('an infusion runs on through an import that %s', async (_what, file, mode, softMax) => {
+  const app = await tablet();
+  const bedside = new LiveBedside(app);
+  const heparin = libraryDrug('ICU:heparin');
+  bedside.program({ drug: heparin, dose: 1800 });
+  await bedside.pass(minutes(1));
+  const { program } = bedside.pump.modules.A.infusion.primary;
+
+  expect(await app.take(file, mode)).toMatchObject({ saved: true });
+  const { drugs } = await app.contents();
+  expect(drugs.find(({ id }) => id === heparin.id)?.softMax).toBe(softMax);
+  await bedside.pass(minutes(1));
+  expect(bedside.pump.modules.A.infusion.primary.program).toEqual({ ...program, drug: heparin });
+  expect(bedside.channel('A')).toMatchObject({ rateMlH: 18, deliveredMl: 0.6, alarms: [] });
+
+  bedside.titrate('A', 1900);
+  expect(bedside.channel('A')).toMatchObject({ dose: 1900, rateMlH: 19 });
 });
 
 test('undo is withdrawn once it would take a later edit with it', async () => {
