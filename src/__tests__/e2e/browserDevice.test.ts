@@ -5,6 +5,7 @@ import { fromRoot } from '../../../scripts/lib/paths';
 import { onNorepinephrine } from '../support/scenes';
 import { activityOf, appUrl, openApp, openPump, openTab } from './support/app';
 import { openPanel, runScenario } from './support/panel';
+import { lightOf } from './support/pump';
 import { openAt } from './support/scene';
 import { listenTo } from './support/sound';
 import { tap, tapLabel } from './support/touch';
@@ -36,19 +37,36 @@ test("the pump's first load asks for none of the instructor's code", async () =>
   const scripts = () =>
     activityOf(page).requests.flatMap((url) => /(\w+)-\w+\.js$/.exec(url)?.[1] ?? []);
   await page.waitForLoadState('networkidle');
-  expect(scripts()).toEqual(['index', 'worker', 'motionLibraries']);
+  expect(scripts()).toEqual(['index', 'filePoolWatch', 'worker', 'motionLibraries']);
   await openPanel(page);
-  expect(scripts()).toEqual(['index', 'worker', 'motionLibraries', 'deferredScreens']);
+  expect(scripts()).toEqual([
+    'index',
+    'filePoolWatch',
+    'worker',
+    'motionLibraries',
+    'deferredScreens',
+  ]);
 });
 
-test('the pump works, and an alarm is lit, if the motion libraries cannot be fetched', async () => {
+test('the pump works, if the motion libraries cannot be fetched, and an alarm fetches them again', async () => {
   const page = await openAt(onNorepinephrine().inject('A', 'air'));
   await page.route('**/motionLibraries-*.js', (route) => route.abort());
   await page.reload();
   await tap(page, 'resume-session', 'key-silence');
   expect(await page.getByTestId('light-A').isVisible()).toBe(true);
   expect(await page.getByRole('timer').count()).toBe(1);
-  expect(await page.evaluate(() => document.getAnimations().length)).toBe(0);
+  expect((await lightOf(page, 'A')).hertz).toBe(0);
+
+  await page.unroute('**/motionLibraries-*.js');
+  await openPanel(page);
+  await tap(page, 'new-patient', 'instructor-close');
+  await page.waitForFunction(() => !document.querySelector('[data-testid="alarm-banner"]'));
+  await openPanel(page);
+  await tap(page, 'power-battery');
+  await page.getByTestId('battery-level').fill('5');
+  await tap(page, 'instructor-close');
+  await page.waitForFunction(() => document.getAnimations().length > 0);
+  expect((await lightOf(page, 'A')).hertz).toBeGreaterThan(0);
 });
 
 test("the instructor's screens and Reanimated are in late scripts, and not in the first", () => {

@@ -77,6 +77,29 @@ test('a second tab says so and takes over when the first closes, and a reload do
   expect(await second.getByTestId('module-A-rate').innerText()).toContain('900');
 });
 
+test("the app waits for files that the last page's worker still holds", async () => {
+  const first = await openPump();
+  await startBasicInfusion(first);
+  await infuse(first, 0.2);
+  await first.goto(new URL('manifest.json', await appUrl()).href);
+  await first.evaluate(() => {
+    const hold = `(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      const { value: file } = await pool.values().next();
+      while (!(self.held = await file.createSyncAccessHandle().catch(() => null)));
+      postMessage(null);
+    })()`;
+    window.holder = new Worker(URL.createObjectURL(new Blob([hold])));
+    return new Promise((holding) => (window.holder.onmessage = () => holding()));
+  });
+  const second = await first.context().newPage();
+  await second.goto(await appUrl());
+  await pass(second, 3000);
+  await first.close();
+  await tap(second, 'resume-session');
+  expect(await second.getByTestId('module-A-rate').innerText()).toContain('900');
+});
+
 test('the app saves after a first launch that died while SQLite was making its files', async () => {
   const page = await openTab();
   await page.goto(new URL('manifest.json', await appUrl()).href);

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { NoticeBanner, type Notice } from './NoticeBanner';
@@ -18,7 +18,8 @@ export function hideNotice(): void {
 /** Rendered once, after the screens. Until there is a notice, none of the banner's code is run. */
 export function NoticeHost(): ReactElement | null {
   const [notice, setNotice] = useState<Notice | null>(null);
-  useEffect(() => {
+  // Ahead of the screens' effects, which may show a notice as they mount.
+  useLayoutEffect(() => {
     showInHost = setNotice;
     return () => (showInHost = undefined);
   }, []);

@@ -5,12 +5,10 @@ import { InstructorNavigationProvider } from '@/components/page/InstructorNaviga
 import { useRuntime } from '@/services/runtime/hooks';
 import { useLock } from '@/services/runtime/useLock';
 
-const SCREEN_OPTIONS = { headerShown: false };
+import { ScreenError } from './ScreenError';
+import { showPump } from './showPump';
 
-/** The pump is the first screen of the stack, or takes the place of a deep link. */
-export function showPump(): void {
-  router.dismissTo('/');
-}
+const SCREEN_OPTIONS = { headerShown: false };
 
 function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -41,7 +39,7 @@ export function InstructorLayout(): ReactElement {
   if (phase !== 'unlocked') return <ReturnToPump />;
   return (
     <InstructorNavigationProvider onBack={goBack} onBackToPump={lock}>
-      <Stack screenOptions={SCREEN_OPTIONS} />
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={ScreenError} />
     </InstructorNavigationProvider>
   );
 }

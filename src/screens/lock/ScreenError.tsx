@@ -11,7 +11,7 @@ import { useTranslator } from '@/services/i18n/hooks';
 import { commonMessages } from '@/services/i18n/messages/common';
 import { useLock } from '@/services/runtime/useLock';
 
-import { showPump } from './InstructorLayout';
+import { showPump } from './showPump';
 
 /** Takes the place of an instructor screen that threw. The pump runs on beneath it. */
 export function ScreenError({ retry }: ErrorBoundaryProps): ReactElement {

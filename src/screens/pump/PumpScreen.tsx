@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TouchSurface } from '@/components/pump/keys/TouchSurface';
-import { MotionContext } from '@/components/pump/Moving';
 import { PointerContext } from '@/components/pump/Pointer';
 import { colors } from '@/components/theme';
 import { InstructorAccess } from '@/screens/panel/InstructorAccess';
@@ -15,9 +14,9 @@ import { BedsideSheets } from './bedside/BedsideSheets';
 import { TopBar } from './bedside/TopBar';
 import { Device } from './Device';
 import { pumpLayout } from './layout';
+import { MotionProvider } from './MotionProvider';
 import { createScreenStore, ScreenStoreContext } from './screenState';
 import { LayoutContext, useLayout } from './useLayout';
-import { useMotion } from './useMotion';
 
 export function PumpScreen(): ReactElement {
   const [screen] = useState(createScreenStore);
@@ -46,7 +45,7 @@ export function PumpScreen(): ReactElement {
     <InstructorAccess>
       <ScreenStoreContext value={screen}>
         <LayoutContext value={layout}>
-          <MotionContext value={useMotion()}>
+          <MotionProvider>
             <View style={styles.room}>
               <TouchSurface role="main" style={[styles.surface, safeArea]}>
                 <TopBar />
@@ -57,7 +56,7 @@ export function PumpScreen(): ReactElement {
             </View>
             <BedsideSheets />
             {isPractising && <PracticeSheets />}
-          </MotionContext>
+          </MotionProvider>
         </LayoutContext>
       </ScreenStoreContext>
     </InstructorAccess>

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useReducer, useRef, type ReactElement } from 'react';
 import { Platform, type Text as NativeText } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -42,23 +42,24 @@ function write(element: HTMLElement, { text, size, color }: Shown, before?: Show
 function WrittenReadout({ read, ...props }: ReadoutProps): ReactElement {
   const { store } = useRuntime().session;
   const element = useRef<NativeText & HTMLElement>(null);
-  const [failure, setFailure] = useState<unknown>();
+  const [, renderAgain] = useReducer((renders: number) => renders + 1, 0);
   useLayoutEffect(() => {
     let shown: Shown | undefined;
     function update(): void {
-      try {
-        const next = read(store.getState().state.pump);
-        if (element.current) write(element.current, next, shown);
-        shown = next;
-      } catch (error) {
-        // It is the screen that has failed. The session that called this must run on.
-        setFailure(error);
-      }
+      const next = read(store.getState().state.pump);
+      if (element.current) write(element.current, next, shown);
+      shown = next;
     }
     update();
-    return store.subscribe(update);
+    return store.subscribe(() => {
+      try {
+        update();
+      } catch {
+        // The session that called this must run on. If fresh props fail too, the screen reports it.
+        renderAgain();
+      }
+    });
   });
-  if (failure) throw failure;
   return <PumpText {...props} ref={element} />;
 }
 

@@ -74,10 +74,13 @@ export interface EventQuery {
 }
 
 /** Every call rejects when the storage fails it. */
+/** A document that stands from a deletion of history until its scrub, so a crash cannot skip it. */
+export const SCRUB_OWED = 'scrubOwed';
+
 export interface Repository {
   /** One transaction: all of it is stored or none. The stream must not call the repository. */
   commit(changes: ChangeStream): Promise<void>;
-  /** Removes the last traces of deleted sessions, if any may be left. It can take seconds. */
+  /** Removes the last traces of deleted sessions. It can take seconds. */
   scrub(): Promise<void>;
   listCareAreas(): Promise<StoredRecord[]>;
   listDrugs(query: DrugQuery): Promise<StoredRecord[]>;

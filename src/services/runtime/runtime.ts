@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/ports';
-import type { Checkpoint } from '@/services/records/checkpoint';
+import { timeMatters, type Checkpoint } from '@/services/records/checkpoint';
 import { parseRecord } from '@/services/records/parseRecords';
 
 import { createDocuments, type Documents } from './data/documents';
@@ -82,7 +82,9 @@ export function createRuntime(
   followCareAreas(session, library, settings.store);
   audio.setVolume(settings.store.getState().volume);
   settings.store.subscribe(({ volume }) => audio.setVolume(volume));
-  const stopScrubbing = scrubDeletedHistory(storage, clock);
+  const stopScrubbing = scrubDeletedHistory(storage, clock, () =>
+    timeMatters(session.store.getState().state),
+  );
   screen.allowRotation();
   const letScreenSleep = screen.keepAwake();
 

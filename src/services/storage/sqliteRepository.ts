@@ -1,4 +1,4 @@
-import type { ChangeStream, Repository } from '@/services/records/repository';
+import { SCRUB_OWED, type ChangeStream, type Repository } from '@/services/records/repository';
 import { createQueue } from '@/utils/queue';
 
 import { DATABASE_VERSION, migrate, versionOf } from './migrations';
@@ -21,9 +21,6 @@ import { writeChanges } from './writeChanges';
  */
 const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY;';
 
-/** A document that is written with a deletion, so that a crash cannot make the app forget to scrub. */
-const SCRUB_OWED = 'scrubOwed';
-
 function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
   return inTransaction(db, async () => {
     for await (const changes of stream) {
@@ -36,8 +33,6 @@ function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
 
 /** Zeroing misses the stray copies that SQLite leaves as it rebalances pages. A rebuild does not. */
 async function scrub(db: SqlDriver): Promise<void> {
-  const [text, ...values] = recordQuery('documents', SCRUB_OWED);
-  if ((await db.getAllAsync(text, values)).length === 0) return;
   try {
     await db.execAsync('VACUUM');
   } catch (error) {

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { Text } from 'react-native';
 
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
@@ -74,5 +75,20 @@ test('a screen that throws has a way back to the locked pump', async () => {
   await press('Back to pump');
   expect(screen).toHavePathname('/');
   expect(runtime.lock.getState().phase).toBe('locked');
+  reported.mockRestore();
+});
+
+test('Try again opens the screen that threw, and no other', async () => {
+  const reported = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  let isBroken = true;
+  const Mendable = () => {
+    if (isBroken) throw new Error('Broken screen');
+    return <Text>Mended</Text>;
+  };
+  await openInstructorScreen(await launch(), '/mendable', { '(instructor)/mendable': Mendable });
+  isBroken = false;
+  await press('Try again');
+  expect(screen.getByText('Mended')).toBeOnTheScreen();
+  expect(screen).toHavePathname('/mendable');
   reported.mockRestore();
 });

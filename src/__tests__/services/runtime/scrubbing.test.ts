@@ -37,13 +37,14 @@ test('deleting waits for no rebuild, and one rebuild follows a run of deletions'
   expect((await bedside.history.listSessions()).items).toMatchObject([{ id: 'c' }]);
 });
 
-test('a scrub that a crash cut short is done at the next launch, and only once', async () => {
+test('a scrub that a crash cut short is done after the next launch, and only once', async () => {
   const { disk, bedside } = await withHistory();
   await bedside.history.deleteSession('a');
   expect(disk.hasDeletedPages()).toBe(true);
   const reopened = await bedside.crash();
+  await reopened.pass(seconds(10));
   expect(disk.hasDeletedPages()).toBe(false);
-  await reopened.crash();
+  await (await reopened.crash()).pass(seconds(10));
   expect(disk.rebuilds).toBe(1);
 });
 
@@ -55,6 +56,16 @@ test('with no room to rebuild, the deletion stands and the scrub stays owed', as
   expect((await bedside.history.listSessions()).items).toHaveLength(2);
   expect(disk.hasDeletedPages()).toBe(true);
   disk.isFull = false;
-  await bedside.crash();
+  await (await bedside.crash()).pass(seconds(10));
   expect(disk.hasDeletedPages()).toBe(false);
+});
+
+test("a scrub does not hold up a running infusion's record", async () => {
+  const { disk, bedside } = await withHistory();
+  await bedside.history.deleteSession('a');
+  await bedside.program({ rate: 100, vtbi: 100 }).pass(seconds(30));
+  expect(disk.rebuilds).toBe(0);
+  bedside.runtime.session.newPatient();
+  await bedside.pass(seconds(10));
+  expect(disk.rebuilds).toBe(1);
 });

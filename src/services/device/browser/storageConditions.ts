@@ -1,6 +1,6 @@
 import type { Persistence, StorageAccess, StorageConditionsPort } from '@/services/ports';
 
-import { completeFilePool } from './filePool';
+import { completeFilePool, filePoolFreed } from './filePool';
 
 const LOCK_NAME = 'infudojo.database';
 /** After a reload, the page that was there before may hold the lock a moment longer. */
@@ -33,7 +33,7 @@ export function createBrowserStorageConditions(): StorageConditionsPort {
     });
   }
 
-  async function claimWhenFree(): Promise<void> {
+  async function lockWhenFree(): Promise<void> {
     if (!held) await (queued ??= request({}));
   }
 
@@ -43,10 +43,12 @@ export function createBrowserStorageConditions(): StorageConditionsPort {
       if (obstacle) return obstacle;
       await completeFilePool();
       await request({ ifAvailable: true });
-      await Promise.race([claimWhenFree(), new Promise((late) => setTimeout(late, HANDOVER_MS))]);
-      return held ? 'granted' : 'openElsewhere';
+      await Promise.race([lockWhenFree(), new Promise((late) => setTimeout(late, HANDOVER_MS))]);
+      if (!held) return 'openElsewhere';
+      await filePoolFreed();
+      return 'granted';
     },
-    claimWhenFree,
+    claimWhenFree: () => lockWhenFree().then(filePoolFreed),
     async requestPersistence() {
       const obstacle = await findObstacle();
       if (obstacle) return obstacle;

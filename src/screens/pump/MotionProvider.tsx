@@ -1,13 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-import type { Motion } from '@/components/pump/Moving';
+import { MotionContext, type Motion } from '@/components/pump/Moving';
 import { loadMotionLibraries } from '@/screens/root/deferred';
-import { useStorageStatus } from '@/services/runtime/hooks';
+import { usePump, useStorageStatus } from '@/services/runtime/hooks';
 
 /** Nothing moves until start-up is over, so that the first key does not wait for Reanimated. */
-export function useMotion(): Motion | null {
+export function MotionProvider({ children }: { children: ReactNode }): ReactElement {
   const started = useStorageStatus((status) => status.loaded);
+  const isAlarming = usePump((pump) => pump.alarms.length > 0);
   const [motion, setMotion] = useState<Motion | null>(null);
   const [reduced, setReduced] = useState(false);
   useEffect(() => {
@@ -17,8 +18,8 @@ export function useMotion(): Motion | null {
   }, []);
   useEffect(() => {
     if (!started) return;
-    // If it cannot be fetched the pump runs on, as it does with reduced motion.
+    // If it cannot be fetched the pump runs on with nothing moving, and an alarm tries again.
     loadMotionLibraries().then(({ Animated }) => setMotion(Animated), console.warn);
-  }, [started]);
-  return reduced ? null : motion;
+  }, [started, isAlarming]);
+  return <MotionContext value={reduced ? null : motion}>{children}</MotionContext>;
 }
