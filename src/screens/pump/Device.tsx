@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Connector } from '@/components/pump/Connector';
@@ -18,19 +18,25 @@ const ORDER_WIDTH = 340;
 
 /** The unit and its modules, arranged for the screen. */
 export function Device(): ReactElement {
-  const { arrangement, isPhone, gap } = useLayout();
+  const { arrangement, isPhone, gap, channel } = useLayout();
+  // At launch the modules follow the unit into the room kept for them, so that its keys work sooner.
+  const drawn = useDeferredValue(true, false);
   const flanked = arrangement === 'flanked';
   const inRow = flanked || arrangement === 'phoneTurned';
   return (
     <View style={[styles.device, inRow && styles.row, arrangement !== 'stacked' && { gap }]}>
       {!isPhone && <View style={styles.rail} />}
       {isPhone ? (
-        <PhoneChannels />
+        <View style={channel}>{drawn && <PhoneChannels />}</View>
       ) : (
-        <Bank slots={flanked ? ['A', 'B'] : SLOTS} freeSide={flanked ? 'left' : 'right'} />
+        <Bank
+          slots={flanked ? ['A', 'B'] : SLOTS}
+          freeSide={flanked ? 'left' : 'right'}
+          drawn={drawn}
+        />
       )}
       <Unit />
-      {flanked && <Bank slots={['C', 'D']} freeSide="right" />}
+      {flanked && <Bank slots={['C', 'D']} freeSide="right" drawn={drawn} />}
     </View>
   );
 }
@@ -38,9 +44,10 @@ export function Device(): ReactElement {
 interface BankProps {
   slots: readonly Slot[];
   freeSide: 'left' | 'right';
+  drawn: boolean;
 }
 
-function Bank({ slots, freeSide }: BankProps): ReactElement {
+function Bank({ slots, freeSide, drawn }: BankProps): ReactElement {
   const { channel, gap, order } = useLayout();
   const attached = useAttachedSlots().filter((slot) => slots.includes(slot));
   const { hangHeight, bodyHeight } = columnParts(channel);
@@ -53,7 +60,9 @@ function Bank({ slots, freeSide }: BankProps): ReactElement {
     <View style={[styles.row, { gap, height: channel.height }]}>
       {freeSide === 'left' && connector}
       {attached.map((slot) => (
-        <ChannelColumn key={slot} slot={slot} />
+        <View key={slot} style={{ width: channel.width }}>
+          {drawn && <ChannelColumn slot={slot} />}
+        </View>
       ))}
       {freeSide === 'right' && connector}
       {freeSide === 'right' && order && (

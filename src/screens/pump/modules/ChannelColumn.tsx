@@ -22,7 +22,7 @@ export const ChannelColumn = memo(function ChannelColumn({ slot }: { slot: Slot 
   const loaded = useModule(slot, (module) => module.loaded);
   const selected = usePump((pump) => pump.selected === slot);
   return (
-    <View style={{ width: channel.width }}>
+    <>
       <Hanging slot={slot} width={channel.width} height={hangHeight} />
       <View
         style={[
@@ -42,7 +42,7 @@ export const ChannelColumn = memo(function ChannelColumn({ slot }: { slot: Slot 
         </View>
         <ClampControl slot={slot} hook="primary" />
       </View>
-    </View>
+    </>
   );
 });
 

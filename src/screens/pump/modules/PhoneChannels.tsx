@@ -32,7 +32,7 @@ export function PhoneChannels(): ReactElement {
   };
   const cardHeight = channel.height - tabRows * (tab.height + gap);
   return (
-    <View style={[channel, { gap }]}>
+    <View style={{ gap }}>
       <View style={[styles.tabs, { rowGap: gap }]}>
         {SLOTS.map((slot) =>
           attached.includes(slot) ? (
