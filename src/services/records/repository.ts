@@ -73,10 +73,10 @@ export interface EventQuery {
   limit?: number;
 }
 
-/** Every call rejects when the storage fails it. */
 /** A document that stands from a deletion of history until its scrub, so a crash cannot skip it. */
 export const SCRUB_OWED = 'scrubOwed';
 
+/** Every call rejects when the storage fails it. */
 export interface Repository {
   /** One transaction: all of it is stored or none. The stream must not call the repository. */
   commit(changes: ChangeStream): Promise<void>;

@@ -23,11 +23,7 @@ const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = FULL; PRAGMA te
 
 function commit(db: SqlDriver, stream: ChangeStream): Promise<void> {
   return inTransaction(db, async () => {
-    for await (const changes of stream) {
-      await writeChanges(db, changes);
-      if (changes.deleteSessions?.length)
-        await writeChanges(db, { documents: { [SCRUB_OWED]: true } });
-    }
+    for await (const changes of stream) await writeChanges(db, changes);
   });
 }
 

@@ -1,4 +1,4 @@
-import type { Changes, Ids } from '@/services/records/repository';
+import { SCRUB_OWED, type Changes, type Ids } from '@/services/records/repository';
 import { summaryOf } from '@/services/records/scenarioSummary';
 import { asStored, drugSortKey, storedByKey } from '@/services/records/selection';
 
@@ -100,5 +100,7 @@ export async function writeChanges(db: SqlDriver, changes: Changes): Promise<voi
   await writeLibrary(db, changes);
   await writeHistory(db, changes);
   await save(db, 'settings', storedByKey(changes.settings), (record) => ({ ...record }));
-  await save(db, 'documents', storedByKey(changes.documents), (record) => ({ ...record }));
+  const documents = { ...changes.documents };
+  if (changes.deleteSessions?.length) documents[SCRUB_OWED] = true;
+  await save(db, 'documents', storedByKey(documents), (record) => ({ ...record }));
 }
