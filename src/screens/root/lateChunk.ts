@@ -20,8 +20,8 @@ export function lateChunk<Chunk>(importChunk: () => Promise<Chunk>): LateChunk<C
     const [chunk, setChunk] = useState(loaded);
     const [failure, setFailure] = useState<unknown>();
     useEffect(() => {
-      load().then(setChunk, setFailure);
-    }, []);
+      if (!chunk) load().then(setChunk, setFailure);
+    }, [chunk]);
     if (failure) throw failure;
     return chunk;
   }
